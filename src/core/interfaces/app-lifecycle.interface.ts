@@ -1,0 +1,5 @@
+import type { ReadonlyObservable } from '../state/observable';
+
+export interface AppLifecycle {
+  isForeground: ReadonlyObservable<boolean>;
+}

@@ -1,0 +1,34 @@
+import { type ReactElement, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { createAppServices } from './src/bootstrap/app-services';
+import { SessionGate } from './src/bootstrap/session-gate.component';
+import { AdaptersProvider } from './src/core/adapters.context';
+import type { Adapters } from './src/core/interfaces/adapters.interface';
+import { AuthServicesProvider } from './src/modules/auth/auth.context';
+import { AppErrorBoundary, ToastHost } from './src/shared/components';
+
+export function App({ adapters }: { adapters: Adapters }): ReactElement {
+  const [services] = useState(() => createAppServices(adapters));
+  const { RootHost } = adapters.views;
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <AdaptersProvider value={adapters}>
+            <AuthServicesProvider value={services.auth}>
+              <AppErrorBoundary onError={adapters.crashReporter.reportError}>
+                <SessionGate services={services} />
+              </AppErrorBoundary>
+            </AuthServicesProvider>
+            <RootHost />
+            <ToastHost />
+          </AdaptersProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,3 @@
+export function SignOutButton(_props: Record<string, unknown>): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useInitialAuthRoute(): 'Welcome' | 'SignIn' {
+  return 'Welcome';
+}

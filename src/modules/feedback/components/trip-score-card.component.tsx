@@ -1,0 +1,3 @@
+export function TripScoreCard(_props: Record<string, unknown>): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TripTipCard(_props: Record<string, unknown>): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../../core/state/required-context';
+import type { FeedbackServices } from './feedback.services';
+
+export const [FeedbackServicesProvider, useFeedbackServices] =
+  createRequiredContext<FeedbackServices>('FeedbackServices');

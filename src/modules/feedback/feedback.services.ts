@@ -1,0 +1,7 @@
+export type FeedbackServices = object;
+
+export function createFeedbackServices(
+  _dependencies: object,
+): FeedbackServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function ExportTripsButton(_props: Record<string, unknown>): null {
+  return null;
+}

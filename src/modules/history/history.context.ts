@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../../core/state/required-context';
+import type { HistoryServices } from './history.services';
+
+export const [HistoryServicesProvider, useHistoryServices] =
+  createRequiredContext<HistoryServices>('HistoryServices');

@@ -1,0 +1,3 @@
+export function BroadcastStatus(_props: Record<string, unknown>): null {
+  return null;
+}

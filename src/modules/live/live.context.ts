@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../../core/state/required-context';
+import type { LiveServices } from './live.services';
+
+export const [LiveServicesProvider, useLiveServices] =
+  createRequiredContext<LiveServices>('LiveServices');

@@ -1,0 +1,5 @@
+export type LiveServices = object;
+
+export function createLiveServices(_dependencies: object): LiveServices {
+  return {};
+}

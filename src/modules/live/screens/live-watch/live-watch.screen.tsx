@@ -1,0 +1,3 @@
+export function LiveWatchScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NameLocationSheet(_props: Record<string, unknown>): null {
+  return null;
+}

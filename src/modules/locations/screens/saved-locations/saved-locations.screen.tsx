@@ -1,0 +1,3 @@
+export function SavedLocationsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecordButton(_props: Record<string, unknown>): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RecoveryNotice(_props: Record<string, unknown>): null {
+  return null;
+}

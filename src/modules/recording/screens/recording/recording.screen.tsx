@@ -1,0 +1,3 @@
+export function RecordingScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type ReportServices = object;
+
+export function createReportServices(_dependencies: object): ReportServices {
+  return {};
+}

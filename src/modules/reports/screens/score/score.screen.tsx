@@ -1,0 +1,3 @@
+export function ScoreScreen(): null {
+  return null;
+}

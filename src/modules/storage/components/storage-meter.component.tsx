@@ -1,0 +1,3 @@
+export function StorageMeter(_props: Record<string, unknown>): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import { createRequiredContext } from '../../core/state/required-context';
+import type { StorageServices } from './storage.services';
+
+export const [StorageServicesProvider, useStorageServices] =
+  createRequiredContext<StorageServices>('StorageServices');

@@ -1,0 +1,5 @@
+export type StorageServices = object;
+
+export function createStorageServices(_dependencies: object): StorageServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function SyncBanner(_props: Record<string, unknown>): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type TripServices = object;
+
+export function createTripServices(_dependencies: object): TripServices {
+  return {};
+}

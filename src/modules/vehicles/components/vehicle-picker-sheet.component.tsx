@@ -1,0 +1,3 @@
+export function VehiclePickerSheet(_props: Record<string, unknown>): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VehicleSelector(_props: Record<string, unknown>): null {
+  return null;
+}

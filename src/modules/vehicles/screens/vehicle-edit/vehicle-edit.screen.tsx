@@ -1,0 +1,3 @@
+export function VehicleEditScreen(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export type VehicleServices = object;
+
+export function createVehicleServices(_dependencies: object): VehicleServices {
+  return {};
+}

@@ -27,9 +27,19 @@ export const trackPoints = sqliteTable(
   ],
 );
 
+export interface RouteVertex extends LatLng {
+  timestampMs: number;
+}
+
+export interface SpeedSample {
+  timestampMs: number;
+  /** Null marks a GPS gap that lasts until the next sample. */
+  speedKmh: number | null;
+}
+
 export interface TrackOverview {
-  route: (LatLng & { timestampMs: number })[];
-  speeds: { timestampMs: number; speedKmh: number }[];
+  route: RouteVertex[];
+  speeds: SpeedSample[];
 }
 
 /** The filtered track at a bounded size, so that opening a trip does not depend on its length. */

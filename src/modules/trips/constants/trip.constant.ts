@@ -1,0 +1,4 @@
+/** A longer interval between two points is a GPS gap: no speed is drawn or reported inside it. */
+export const MAX_POINT_INTERVAL_MS = 5_000;
+
+export const MAX_NOTE_LENGTH = 500;

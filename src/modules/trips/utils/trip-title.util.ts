@@ -1,0 +1,74 @@
+import type { Trip } from '../../../core/database/schema';
+import type { LatLng } from '../../../shared/utils/geo.util';
+
+/** About 100 m. */
+const SHORT_COORDINATE_DECIMALS = 3;
+const MS_PER_MINUTE = 60_000;
+
+type TripEndFields = Pick<
+  Trip,
+  'startLabel' | 'startLat' | 'startLng' | 'endLabel' | 'endLat' | 'endLng'
+>;
+
+export interface TripEnd {
+  label: string | null;
+  /** Null when the trip has no usable fix. */
+  position: LatLng | null;
+}
+
+export function getTripEnds(trip: TripEndFields): {
+  start: TripEnd;
+  end: TripEnd;
+} {
+  return {
+    start: {
+      label: trip.startLabel,
+      position: toPosition(trip.startLat, trip.startLng),
+    },
+    end: {
+      label: trip.endLabel,
+      position: toPosition(trip.endLat, trip.endLng),
+    },
+  };
+}
+
+export function toPosition(
+  lat: number | null,
+  lng: number | null,
+): LatLng | null {
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+export function formatCoordinates(
+  { lat, lng }: LatLng,
+  decimals = SHORT_COORDINATE_DECIMALS,
+): string {
+  return `${lat.toFixed(decimals)}, ${lng.toFixed(decimals)}`;
+}
+
+/** Returns the end's name, or its short coordinates when it has none. */
+export function formatTripEnd({ label, position }: TripEnd): string {
+  return label ?? (position ? formatCoordinates(position) : 'Unknown');
+}
+
+/** Returns "Home → Office", or "Morning trip" when neither end has a name. */
+export function formatTripTitle(
+  trip: TripEndFields & Pick<Trip, 'startedAt' | 'utcOffsetMin'>,
+): string {
+  const { start, end } = getTripEnds(trip);
+  if (start.label !== null || end.label !== null) {
+    return `${formatTripEnd(start)} → ${formatTripEnd(end)}`;
+  }
+  const localStartMs = trip.startedAt + trip.utcOffsetMin * MS_PER_MINUTE;
+  return `${getDayPartName(new Date(localStartMs).getUTCHours())} trip`;
+}
+
+function getDayPartName(hour: number): string {
+  if (hour < 5 || hour >= 22) {
+    return 'Night';
+  }
+  if (hour < 12) {
+    return 'Morning';
+  }
+  return hour < 17 ? 'Afternoon' : 'Evening';
+}

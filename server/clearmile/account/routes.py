@@ -1,0 +1,3 @@
+from clearmile.openapi import Blueprint
+
+blueprint = Blueprint("account", __name__)

@@ -1,0 +1,3 @@
+from clearmile.openapi import Blueprint
+
+blueprint = Blueprint("trips", __name__)

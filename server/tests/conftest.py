@@ -1,0 +1,76 @@
+import pytest
+from argon2 import PasswordHasher, profiles
+from flask.testing import FlaskClient
+
+from clearmile.app import create_app
+from clearmile.auth import passwords
+from clearmile.database import db
+from clearmile.extensions import limiter, mail
+from tests.accounts import create_account
+
+
+class IsolatedClient(FlaskClient):
+    """Gives each request its own database session, so that a missing commit fails the test."""
+
+    def open(self, *args, **kwargs):
+        with self.application.app_context():
+            return super().open(*args, **kwargs)
+
+
+@pytest.fixture(scope="session")
+def session_app(tmp_path_factory):
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setenv("SECRET_KEY", "test-secret-key-of-32-characters")
+        monkeypatch.setenv("DATA_DIRECTORY", str(tmp_path_factory.mktemp("data")))
+        monkeypatch.delenv("MEDIA_DIRECTORY", raising=False)
+        monkeypatch.setattr(
+            passwords, "password_hasher", PasswordHasher.from_parameters(profiles.CHEAPEST)
+        )
+        app = create_app(
+            {
+                "TESTING": True,
+                "RATELIMIT_ENABLED": True,
+                "RATELIMIT_STORAGE_URI": "memory://",
+                "CELERY": {"broker_url": "memory://", "task_always_eager": True},
+            }
+        )
+        app.test_client_class = IsolatedClient
+        with app.app_context():
+            db.create_all()
+        yield app
+
+
+@pytest.fixture
+def app(session_app, tmp_path, monkeypatch):
+    """The application, with a pushed context, empty tables and an empty media directory."""
+    media_directory = tmp_path / "media"
+    media_directory.mkdir()
+    monkeypatch.setitem(session_app.config, "MEDIA_DIRECTORY", media_directory)
+    with session_app.app_context():
+        yield session_app
+        db.session.rollback()
+        for table in reversed(db.metadata.sorted_tables):
+            db.session.execute(table.delete())
+        db.session.commit()
+        limiter.reset()
+
+
+@pytest.fixture
+def client(app):
+    return app.test_client()
+
+
+@pytest.fixture
+def account(app):
+    return create_account("driver@example.com")
+
+
+@pytest.fixture
+def other_account(app):
+    return create_account("other@example.com", display_name="Other driver")
+
+
+@pytest.fixture
+def outbox(app):
+    with mail.record_messages() as messages:
+        yield messages

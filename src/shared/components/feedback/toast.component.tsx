@@ -1,0 +1,92 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+
+import { createThemedStyles, RADIUS, SIZE, SPACING } from '../../theme';
+import { AppText } from '../base/app-text.component';
+import { Icon } from '../base/icon.component';
+
+const TOAST_KINDS = {
+  success: { icon: 'checkmark-circle', color: 'success', durationMs: 2_500 },
+  info: { icon: 'information-circle', color: 'primary', durationMs: 4_000 },
+  error: { icon: 'alert-circle', color: 'danger', durationMs: 6_000 },
+} as const;
+
+type ToastKind = keyof typeof TOAST_KINDS;
+
+export function showToast(message: string, kind: ToastKind = 'success'): void {
+  Toast.show({
+    type: kind,
+    text1: message,
+    visibilityTime: TOAST_KINDS[kind].durationMs,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastCard({
+  kind,
+  text1,
+  isVisible,
+}: ToastConfigParams<unknown> & { kind: ToastKind }): ReactElement {
+  const styles = useStyles();
+  const { icon, color } = TOAST_KINDS[kind];
+  return (
+    <View role="status" aria-hidden={!isVisible} style={styles.card}>
+      <Icon name={icon} size={22} color={color} />
+      <AppText variant="label" color="text" style={styles.message}>
+        {text1}
+      </AppText>
+    </View>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: params => <ToastCard {...params} kind="success" />,
+  info: params => <ToastCard {...params} kind="info" />,
+  error: params => <ToastCard {...params} kind="error" />,
+};
+
+/** Shows toasts under the header. Touches pass through them to the screen. */
+export function ToastHost(): ReactElement {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={styles.host}>
+      <Toast
+        config={TOAST_CONFIG}
+        swipeable={false}
+        topOffset={top + SIZE.header + SPACING.small}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
+  host: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
+  },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    maxWidth: '90%',
+    paddingHorizontal: SPACING.card,
+    paddingVertical: SPACING.gap,
+    backgroundColor: isDark ? colors.border : colors.surface,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+    pointerEvents: 'none',
+  },
+  message: { flexShrink: 1, fontSize: 14 },
+}));

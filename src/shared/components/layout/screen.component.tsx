@@ -1,0 +1,107 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import {
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+} from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles, SIZE, SPACING } from '../../theme';
+import {
+  ScreenHeader,
+  type ScreenHeaderProps,
+} from './screen-header.component';
+
+export type ScreenScrollRef = KeyboardAwareScrollViewRef;
+
+interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
+  /** False gives `children` the whole body without padding, for a virtualised list or a map. */
+  isScrollable?: boolean;
+  /** Scrolls with the content, above it and without the gutter. */
+  fullWidthContent?: ReactNode;
+  /** Stays at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<ScreenScrollRef>;
+}
+
+/** Space kept under the caret for the rest of the field and its error message. */
+const FIELD_CLEARANCE = 56;
+const FOOTER_HEIGHT = SIZE.control + 2 * SPACING.gap;
+
+export function Screen({
+  isScrollable = true,
+  fullWidthContent,
+  footer,
+  contentStyle,
+  scrollRef,
+  children,
+  ...headerProps
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const { bottom, left, right } = useSafeAreaInsets();
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = hasTabBar ? 0 : bottom;
+  const bodyInsetStyle = footer ? null : { paddingBottom: bottomInset };
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader {...headerProps} />
+      <View style={[styles.body, { paddingLeft: left, paddingRight: right }]}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            ref={scrollRef}
+            bottomOffset={FIELD_CLEARANCE + (footer ? FOOTER_HEIGHT : 0)}
+            keyboardShouldPersistTaps="handled"
+            style={styles.body}
+            contentContainerStyle={[styles.scrollContainer, bodyInsetStyle]}
+          >
+            {fullWidthContent}
+            <View style={[styles.content, contentStyle]}>{children}</View>
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[styles.body, bodyInsetStyle]}>
+            <View style={[styles.body, contentStyle]}>{children}</View>
+          </View>
+        )}
+        {footer ? (
+          <KeyboardStickyView offset={{ opened: bottomInset }}>
+            <View
+              style={[
+                styles.footer,
+                { paddingBottom: bottomInset + SPACING.gap },
+              ]}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
+  scrollContainer: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.gap,
+    padding: SPACING.gutter,
+    paddingTop: SPACING.card,
+  },
+  footer: {
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.gap,
+    backgroundColor: colors.background,
+  },
+}));

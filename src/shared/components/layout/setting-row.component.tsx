@@ -1,0 +1,114 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SIZE, SPACING, type Tone } from '../../theme';
+import { AppText } from '../base/app-text.component';
+import { Icon, type IconName } from '../base/icon.component';
+import { Touchable } from '../base/touchable.component';
+import { ToggleIndicator } from './toggle-indicator.component';
+
+interface SettingLabelProps {
+  icon: IconName;
+  label: string;
+  description?: string;
+  tone?: Tone;
+}
+
+function SettingLabel({
+  icon,
+  label,
+  description,
+  tone = 'primary',
+}: SettingLabelProps): ReactElement {
+  return (
+    <>
+      <Icon name={icon} size={21} color={tone} />
+      <View style={styles.texts}>
+        <AppText>{label}</AppText>
+        {description ? (
+          <AppText variant="caption">{description}</AppText>
+        ) : null}
+      </View>
+    </>
+  );
+}
+
+interface SettingRowProps extends SettingLabelProps {
+  value?: string;
+  /** Without it the row is read-only and has no chevron. */
+  onPress?: () => void;
+}
+
+export function SettingRow({
+  value,
+  onPress,
+  ...labelProps
+}: SettingRowProps): ReactElement {
+  const content = (
+    <>
+      <SettingLabel {...labelProps} />
+      {value ? (
+        <AppText
+          color="textMuted"
+          align="right"
+          numberOfLines={2}
+          style={styles.value}
+        >
+          {value}
+        </AppText>
+      ) : null}
+    </>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      {content}
+      <Icon name="chevron-forward" size={18} color="textMuted" />
+    </Touchable>
+  ) : (
+    <View accessible style={styles.row}>
+      {content}
+    </View>
+  );
+}
+
+interface ToggleRowProps extends SettingLabelProps {
+  value: boolean;
+  onChange: (value: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export function ToggleRow({
+  value,
+  onChange,
+  isDisabled = false,
+  ...labelProps
+}: ToggleRowProps): ReactElement {
+  return (
+    <Touchable
+      role="switch"
+      aria-label={labelProps.label}
+      aria-checked={value}
+      accessibilityHint={labelProps.description}
+      disabled={isDisabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, isDisabled && styles.disabled]}
+    >
+      <SettingLabel {...labelProps} />
+      <ToggleIndicator isOn={value} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    minHeight: SIZE.control,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '50%' },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,93 @@
+import type { Fix } from '../../../core/interfaces/location.interface';
+import type { AcceptedFix, Leg } from '../interfaces/track.interface';
+import { getReportedSpeedKmh, measureLeg } from '../utils/fix.util';
+
+const MAX_CANDIDATE_COUNT = 4;
+/** This many outliers that agree with each other show that the accepted position was the wrong one. */
+const RESTART_FIX_COUNT = 15;
+
+interface Candidate {
+  fix: Fix;
+  incomingLeg: Leg | null;
+}
+
+interface PositionFilter {
+  addFix(fix: Fix): void;
+  flush(): void;
+}
+
+function calculateDetourM({ incomingLeg, outgoingLeg }: AcceptedFix): number {
+  return (incomingLeg?.distanceM ?? 0) + (outgoingLeg?.distanceM ?? 0);
+}
+
+/**
+ * Drops jumps and non-increasing timestamps. A fix is accepted only once a later
+ * fix is reachable from it, so a bad fix never becomes the reference for good ones.
+ */
+export function createPositionFilter(
+  onAccept: (accepted: AcceptedFix) => void,
+): PositionFilter {
+  let lastAccepted: Fix | null = null;
+  /** Reachable from `lastAccepted` but not from each other: at most one is right. */
+  let candidates: Candidate[] = [];
+  /** Consecutive fixes that are reachable from each other but not from `lastAccepted`. */
+  let outliers: Fix[] = [];
+
+  /** Accepts the candidate on the shortest path to `next`, which is null at the end of the track. */
+  function acceptBestCandidate(next: Fix | null): AcceptedFix | null {
+    let best: AcceptedFix | null = null;
+    for (const { fix, incomingLeg } of candidates) {
+      const outgoingLeg = next && measureLeg(fix, next);
+      if (next && !outgoingLeg) {
+        continue;
+      }
+      const nextSpeedKmh = next && getReportedSpeedKmh(next);
+      const option = { fix, incomingLeg, outgoingLeg, nextSpeedKmh };
+      if (!best || calculateDetourM(option) < calculateDetourM(best)) {
+        best = option;
+      }
+    }
+    if (best) {
+      lastAccepted = best.fix;
+      candidates = [];
+      onAccept(best);
+    }
+    return best;
+  }
+
+  function addOutlier(fix: Fix): void {
+    const previous = outliers[outliers.length - 1];
+    outliers =
+      previous && measureLeg(previous, fix) ? [...outliers, fix] : [fix];
+    if (outliers.length === RESTART_FIX_COUNT) {
+      acceptBestCandidate(null);
+      lastAccepted = null;
+      outliers.forEach(addFix);
+    }
+  }
+
+  function addFix(fix: Fix): void {
+    const newestCandidate = candidates[candidates.length - 1];
+    if (
+      (lastAccepted && fix.timestampMs <= lastAccepted.timestampMs) ||
+      fix.timestampMs === newestCandidate?.fix.timestampMs
+    ) {
+      return;
+    }
+    const confirmed = acceptBestCandidate(fix);
+    const incomingLeg = confirmed
+      ? confirmed.outgoingLeg
+      : lastAccepted && measureLeg(lastAccepted, fix);
+    if (lastAccepted && !incomingLeg) {
+      addOutlier(fix);
+      return;
+    }
+    outliers = [];
+    candidates.push({ fix, incomingLeg });
+    if (candidates.length > MAX_CANDIDATE_COUNT) {
+      candidates.shift();
+    }
+  }
+
+  return { addFix, flush: () => acceptBestCandidate(null) };
+}

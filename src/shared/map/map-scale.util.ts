@@ -1,13 +1,12 @@
 import { range, round } from 'es-toolkit/math';
 
+import type { Units } from '../utils/unit-formatter.util';
 import type { Point } from './projection.util';
 import {
   getMetresPerPixel,
   toScreenPoint,
   type Viewport,
 } from './viewport.util';
-
-export type Units = 'metric' | 'imperial';
 
 export interface MapScale {
   label: string;

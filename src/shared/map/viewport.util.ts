@@ -80,6 +80,17 @@ export function toScreenPoint(viewport: Viewport, point: Point): Point {
   };
 }
 
+/** Returns the screen point of `point`, or null if it lies outside the view. */
+export function findVisiblePoint(
+  viewport: Viewport,
+  point: Point,
+): Point | null {
+  const { x, y } = toScreenPoint(viewport, point);
+  const isVisible =
+    x >= 0 && y >= 0 && x <= viewport.width && y <= viewport.height;
+  return isVisible ? { x, y } : null;
+}
+
 /** Moves the map by `offset` pixels. */
 export function panViewport(viewport: Viewport, offset: Point): Viewport {
   const { center, unitsPerPixel } = viewport;

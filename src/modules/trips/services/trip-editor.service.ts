@@ -1,0 +1,155 @@
+import { Mutex } from 'es-toolkit/promise';
+
+import {
+  type Database,
+  executeBatch,
+  type WriteStatement,
+} from '../../../core/database/database';
+import { getTripDirectory } from '../../../core/files/directories';
+import type { Adapters } from '../../../core/interfaces/adapters.interface';
+import { calculateScore } from '../../scoring';
+import type { VehicleServices } from '../../vehicles/vehicles.services';
+import { MAX_NOTE_LENGTH } from '../constants/trip.constant';
+import type { TripDetail } from '../interfaces/trip.interface';
+import type { TripRepository } from '../repositories/trip.repository';
+import { isSegmentProtectedByIncidents } from '../utils/incident-window.util';
+
+interface TripEditorDependencies {
+  adapters: Pick<Adapters, 'crashReporter' | 'fileSystem'>;
+  accountDirectory: string;
+  database: Database;
+  tripRepository: TripRepository;
+  vehicles: Pick<VehicleServices, 'odometer'>;
+}
+
+/** Each method rejects if the trip does not exist or is still being recorded. */
+export interface TripEditor {
+  saveNote(tripId: string, note: string): Promise<void>;
+  setTripProtected(tripId: string, isProtected: boolean): Promise<void>;
+  setIncidentProtected(
+    tripId: string,
+    incidentId: string,
+    isProtected: boolean,
+  ): Promise<void>;
+  setEventDismissed(
+    tripId: string,
+    eventId: string,
+    isDismissed: boolean,
+  ): Promise<void>;
+  moveTrip(tripId: string, vehicleId: string): Promise<void>;
+  /** Deletes the trip with its track, events and video. Its odometer entry stays. */
+  deleteTrip(tripId: string): Promise<void>;
+}
+
+type FinishedTripDetail = TripDetail & { endedAt: number };
+
+export function createTripEditor({
+  adapters,
+  accountDirectory,
+  database,
+  tripRepository,
+  vehicles,
+}: TripEditorDependencies): TripEditor {
+  const editMutex = new Mutex();
+
+  async function getFinishedTrip(tripId: string): Promise<FinishedTripDetail> {
+    const detail = await tripRepository.getTripDetail(tripId);
+    const { endedAt, state } = detail.trip;
+    if (endedAt === null) {
+      throw new Error(`Trip ${tripId} cannot be changed in state ${state}`);
+    }
+    return { ...detail, endedAt };
+  }
+
+  /** Edits derive values from the stored trip, so they run one at a time, each as one batch. */
+  async function editTrip(
+    tripId: string,
+    buildStatements: (
+      detail: FinishedTripDetail,
+    ) => WriteStatement[] | Promise<WriteStatement[]>,
+  ): Promise<void> {
+    await editMutex.acquire();
+    try {
+      const detail = await getFinishedTrip(tripId);
+      await executeBatch(database, await buildStatements(detail));
+    } finally {
+      editMutex.release();
+    }
+  }
+
+  return {
+    async saveNote(tripId, note) {
+      if (note.length > MAX_NOTE_LENGTH) {
+        throw new RangeError(
+          `note has ${note.length} characters, expected at most ${MAX_NOTE_LENGTH}`,
+        );
+      }
+      await editTrip(tripId, () => [
+        tripRepository.buildTripUpdate(tripId, { note }),
+      ]);
+    },
+
+    setTripProtected: (tripId, isProtected) =>
+      editTrip(tripId, () => [
+        tripRepository.buildTripUpdate(tripId, { protected: isProtected }),
+      ]),
+
+    setIncidentProtected: (tripId, incidentId, isProtected) =>
+      editTrip(tripId, ({ incidents, segments }) => {
+        const updatedIncidents = incidents.map(incident =>
+          incident.id === incidentId
+            ? { ...incident, protected: isProtected }
+            : incident,
+        );
+        const changedSegments = segments.filter(
+          segment =>
+            segment.protected !== isProtected &&
+            isSegmentProtectedByIncidents(segment, updatedIncidents) ===
+              isProtected,
+        );
+        return [
+          tripRepository.buildIncidentUpdate(incidentId, {
+            protected: isProtected,
+          }),
+          ...changedSegments.map(({ id }) =>
+            tripRepository.buildSegmentUpdate(id, { protected: isProtected }),
+          ),
+        ];
+      }),
+
+    setEventDismissed: (tripId, eventId, isDismissed) =>
+      editTrip(tripId, ({ trip, events }) => {
+        const score = calculateScore({
+          distanceM: trip.distanceM,
+          durationS: trip.durationS,
+          events: events.filter(event =>
+            event.id === eventId ? !isDismissed : !event.dismissed,
+          ),
+        });
+        return [
+          tripRepository.buildEventUpdate(eventId, { dismissed: isDismissed }),
+          tripRepository.buildTripUpdate(tripId, { score }),
+        ];
+      }),
+
+    moveTrip: (tripId, vehicleId) =>
+      editTrip(tripId, async ({ trip: { distanceM }, endedAt }) => [
+        tripRepository.buildTripUpdate(tripId, { vehicleId }),
+        ...(await vehicles.odometer.buildTripEntryStatements({
+          tripId,
+          vehicleId,
+          distanceM,
+          endedAt,
+        })),
+      ]),
+
+    async deleteTrip(tripId) {
+      await getFinishedTrip(tripId);
+      // The row goes first: the next launch removes a directory that has no trip.
+      await tripRepository.deleteTrip(tripId);
+      await adapters.fileSystem
+        .deletePath(getTripDirectory(accountDirectory, tripId))
+        .catch(adapters.crashReporter.reportError);
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '../components';
+import {
+  type ColorToken,
+  createThemedStyles,
+  RADIUS,
+  useTheme,
+} from '../theme';
+
+const PIN_SIZE = 22;
+
+interface IconMarkerProps {
+  icon: IconName;
+  tone: ColorToken;
+  size?: number;
+}
+
+/** A filled disc with an icon, so that colour is not the only signal. */
+export function IconMarker({
+  icon,
+  tone,
+  size = 26,
+}: IconMarkerProps): ReactElement {
+  const backgroundColor = useTheme().colors[tone];
+  return (
+    <View
+      style={[useStyles().disc, { width: size, height: size, backgroundColor }]}
+    >
+      <Icon name={icon} size={Math.round(size * 0.55)} color="surface" />
+    </View>
+  );
+}
+
+export function StartPin(): ReactElement {
+  return <IconMarker icon="location" tone="success" size={PIN_SIZE} />;
+}
+
+export function EndPin(): ReactElement {
+  return <IconMarker icon="flag" tone="text" size={PIN_SIZE} />;
+}
+
+export function VehicleMarker({
+  hasHalo = false,
+}: {
+  hasHalo?: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  return hasHalo ? (
+    <View style={styles.halo}>
+      <View style={styles.filledVehicle} />
+    </View>
+  ) : (
+    <View style={styles.outlinedVehicle} />
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, tints }) => ({
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderColor: colors.surface,
+    borderRadius: RADIUS.pill,
+    borderWidth: 2,
+  },
+  halo: {
+    padding: 16,
+    backgroundColor: tints.primary.border,
+    borderRadius: RADIUS.pill,
+  },
+  filledVehicle: {
+    width: 28,
+    height: 28,
+    backgroundColor: colors.primary,
+    borderColor: colors.onOverlay,
+    borderRadius: RADIUS.pill,
+    borderWidth: 4,
+  },
+  outlinedVehicle: {
+    width: 17,
+    height: 17,
+    backgroundColor: colors.onOverlay,
+    borderColor: colors.primary,
+    borderRadius: RADIUS.pill,
+    borderWidth: 4,
+  },
+}));

@@ -12,6 +12,13 @@ from clearmile.schemas import BaseSchema
 
 FieldErrors = dict[str, list[str]]
 
+MESSAGE_BY_STATUS = {
+    400: "The server couldn't read this request.",
+    404: "This no longer exists.",
+    429: "Too many attempts. Wait a while, then try again.",
+    500: "Something went wrong on our side. Try again in a few minutes.",
+}
+
 
 class ErrorSchema(BaseSchema):
     code = fields.String(required=True, metadata={"description": "Stable, machine-readable."})
@@ -76,7 +83,9 @@ def handle_oversized_request(_error: RequestEntityTooLarge) -> Response:
 
 def handle_http_error(error: HTTPException) -> Response:
     code = error.name.lower().replace(" ", "_")
-    response = build_error_response(ApiError(error.code or 500, code, f"{error.name}."))
+    status = error.code or 500
+    message = MESSAGE_BY_STATUS.get(status, f"{error.name}.")
+    response = build_error_response(ApiError(status, code, message))
     for name, value in error.get_headers():
         response.headers.setdefault(name, value)
     return response

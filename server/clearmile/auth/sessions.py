@@ -6,6 +6,7 @@ from uuid import UUID
 
 from flask import Response
 from flask_jwt_extended import create_access_token, create_refresh_token, get_jwt
+from flask_jwt_extended.exceptions import JWTDecodeError
 from sqlalchemy import delete, select, update
 
 from clearmile.auth.models import AuthSession, User
@@ -62,7 +63,7 @@ def get_current_session_id() -> UUID:
 @jwt.user_lookup_loader
 def find_session_user(_header: dict[str, Any], claims: dict[str, Any]) -> User | None:
     if SESSION_ID_CLAIM not in claims:
-        return None
+        raise JWTDecodeError(f"Missing claim: {SESSION_ID_CLAIM}")
     session_id = UUID(claims[SESSION_ID_CLAIM])
     return db.session.scalar(select(User).join(AuthSession).where(AuthSession.id == session_id))
 
@@ -77,9 +78,14 @@ def reject_expired_token(*_details: object) -> Response:
     return build_error_response(ApiError(401, "token_expired", "Sign in again to continue."))
 
 
-def reject_invalid_token(*_details: object) -> Response:
+@jwt.invalid_token_loader
+def reject_invalid_token(_reason: str) -> Response:
     return build_error_response(ApiError(401, "token_invalid", "Sign in again to continue."))
 
 
-jwt.invalid_token_loader(reject_invalid_token)
-jwt.user_lookup_error_loader(reject_invalid_token)
+@jwt.user_lookup_error_loader
+def reject_revoked_token(_header: dict[str, Any], claims: dict[str, Any]) -> Response:
+    user = db.session.get(User, UUID(claims["sub"]))
+    if user is None or user.deletion_requested_at is not None:
+        return build_error_response(ApiError(401, "account_deleted", "This account was deleted."))
+    return build_error_response(ApiError(401, "token_revoked", "Sign in again to continue."))

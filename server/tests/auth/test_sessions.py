@@ -80,7 +80,7 @@ def test_logout_revokes_the_refresh_token(client, account):
 
     response = client.post("/auth/refresh", headers=account.refresh_headers)
 
-    assert (response.status_code, response.json["code"]) == (401, "token_invalid")
+    assert (response.status_code, response.json["code"]) == (401, "token_revoked")
 
 
 def test_logout_keeps_other_sessions(client, account):

@@ -1,31 +1,66 @@
-import type { ApiClient } from '../../core/api/api-client';
-import type { Adapters } from '../../core/interfaces/adapters.interface';
 import {
-  createObservable,
-  type ReadonlyObservable,
-} from '../../core/state/observable';
-
-type SessionState =
-  | { status: 'loading' | 'signedOut' }
-  | { status: 'signedIn'; user: { id: string } };
+  type ApiClient,
+  createApiClient,
+  createHttpClient,
+} from '../../core/api/api-client';
+import type { Adapters } from '../../core/interfaces/adapters.interface';
+import { createAccountRepository } from './repositories/account.repository';
+import { createAuthRepository } from './repositories/auth.repository';
+import { createSessionRepository } from './repositories/session.repository';
+import { createTokenRepository } from './repositories/token.repository';
+import {
+  type AccountService,
+  createAccountService,
+} from './services/account.service';
+import {
+  createSessionService,
+  type SessionService,
+} from './services/session.service';
+import { createTokenSource } from './services/token-source.service';
 
 export interface AuthServices {
   api: ApiClient;
-  session: {
-    state: ReadonlyObservable<SessionState>;
-    acquireSignOutLock(): () => void;
-  };
+  session: SessionService;
+  account: AccountService;
 }
 
-export function createAuthServices(_dependencies: {
-  adapters: Adapters;
+interface AuthDependencies {
+  adapters: Pick<
+    Adapters,
+    'config' | 'crashReporter' | 'keyValueStorage' | 'secureStorage'
+  >;
   deleteLocalData(accountId: string): Promise<void>;
-}): AuthServices {
-  return {
-    api: {} as ApiClient,
-    session: {
-      state: createObservable<SessionState>({ status: 'signedOut' }),
-      acquireSignOutLock: () => () => {},
-    },
-  };
+}
+
+export function createAuthServices({
+  adapters,
+  deleteLocalData,
+}: AuthDependencies): AuthServices {
+  const { apiUrl } = adapters.config;
+  const { reportError } = adapters.crashReporter;
+  const authRepository = createAuthRepository(createHttpClient(apiUrl));
+  const tokenRepository = createTokenRepository(adapters.secureStorage);
+  const session = createSessionService({
+    authRepository,
+    sessionRepository: createSessionRepository(adapters.keyValueStorage),
+    tokenRepository,
+    deleteLocalData,
+    reportError,
+  });
+  const api = createApiClient(
+    apiUrl,
+    createTokenSource({
+      authRepository,
+      tokenRepository,
+      forceSignOut: session.forceSignOut,
+    }),
+  );
+  const account = createAccountService({
+    accountRepository: createAccountRepository(api.http),
+    authRepository,
+    session,
+  });
+
+  session.restoreSession().catch(reportError);
+  return { api, session, account };
 }

@@ -1,3 +1,5 @@
+import { useEndedSession } from './use-ended-session.hook';
+
 export function useInitialAuthRoute(): 'Welcome' | 'SignIn' {
-  return 'Welcome';
+  return useEndedSession() ? 'SignIn' : 'Welcome';
 }

@@ -35,6 +35,7 @@ const NATIVE_ONLY_PACKAGES = [
   'react-native-nitro-*',
   'react-native-permissions',
   'react-native-share',
+  'react-native-sound',
   'react-native-video',
   'react-native-vision-camera*',
 ];

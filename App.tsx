@@ -1,9 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { createAppServices } from './src/bootstrap/app-services';
+import { getAppServices } from './src/bootstrap/app-services';
 import { SessionGate } from './src/bootstrap/session-gate.component';
 import { AdaptersProvider } from './src/core/adapters.context';
 import type { Adapters } from './src/core/interfaces/adapters.interface';
@@ -11,7 +11,7 @@ import { AuthServicesProvider } from './src/modules/auth/auth.context';
 import { AppErrorBoundary, ToastHost } from './src/shared/components';
 
 export function App({ adapters }: { adapters: Adapters }): ReactElement {
-  const [services] = useState(() => createAppServices(adapters));
+  const services = getAppServices(adapters);
   const { RootHost } = adapters.views;
 
   return (

@@ -1,7 +1,6 @@
-import { Mutex } from 'es-toolkit/promise';
-
 import { getAccountDirectory } from '../core/files/directories';
 import type { Adapters } from '../core/interfaces/adapters.interface';
+import { createSerialQueue } from '../core/state/serial-queue';
 import type { AuthServices } from '../modules/auth/auth.services';
 import {
   type AccountServices,
@@ -19,19 +18,8 @@ export interface AccountManager {
 }
 
 export function createAccountManager(adapters: Adapters): AccountManager {
-  const mutex = new Mutex();
+  const runSerially = createSerialQueue();
   let openServices: AccountServices | null = null;
-
-  async function runExclusively<Result>(
-    operation: () => Promise<Result>,
-  ): Promise<Result> {
-    await mutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      mutex.release();
-    }
-  }
 
   async function closeServices(): Promise<void> {
     const services = openServices;
@@ -41,16 +29,16 @@ export function createAccountManager(adapters: Adapters): AccountManager {
 
   return {
     openAccount: (accountId, auth) =>
-      runExclusively(async () => {
+      runSerially(async () => {
         if (openServices?.accountId !== accountId) {
           await closeServices();
           openServices = await createAccountServices(adapters, auth, accountId);
         }
         return openServices;
       }),
-    closeAccount: () => runExclusively(closeServices),
+    closeAccount: () => runSerially(closeServices),
     deleteLocalData: accountId =>
-      runExclusively(async () => {
+      runSerially(async () => {
         if (openServices?.accountId === accountId) {
           await closeServices();
         }

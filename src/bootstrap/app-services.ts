@@ -1,4 +1,5 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
+import { memoize } from 'es-toolkit/function';
 
 import type { Adapters } from '../core/interfaces/adapters.interface';
 import {
@@ -13,7 +14,7 @@ export interface AppServices {
 }
 
 /** Creates the services that exist with or without a signed-in account. */
-export function createAppServices(adapters: Adapters): AppServices {
+function createAppServices(adapters: Adapters): AppServices {
   focusManager.setEventListener(adapters.appLifecycle.isForeground.subscribe);
   onlineManager.setEventListener(setOnline =>
     adapters.network.connectionType.subscribe(type =>
@@ -28,3 +29,6 @@ export function createAppServices(adapters: Adapters): AppServices {
   });
   return { auth, accountManager };
 }
+
+/** Android can remount the app in a live JavaScript runtime, which must not start the services twice. */
+export const getAppServices = memoize(createAppServices);

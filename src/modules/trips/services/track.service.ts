@@ -4,6 +4,7 @@ import { createTripScorer, type RoutePoint } from '../../scoring';
 import type { RemoteTripSource } from '../interfaces/remote-trip-source.interface';
 import type { TimeRange } from '../interfaces/timeline.interface';
 import type { TrackRepository } from '../repositories/track.repository';
+import { isInRange } from '../utils/timeline.util';
 import { createTrackOverviewBuilder } from '../utils/track-overview.util';
 
 /** The filters judge a fix by its neighbours, so a range is read with this margin at each end. */
@@ -62,10 +63,7 @@ export function createTrackService(
         startMs: range.startMs - FILTER_MARGIN_MS,
         endMs: range.endMs + FILTER_MARGIN_MS,
       });
-      return filterFixes(trip, fixes).filter(
-        ({ timestampMs }) =>
-          timestampMs >= range.startMs && timestampMs < range.endMs,
-      );
+      return filterFixes(trip, fixes).filter(({ timestampMs }) => isInRange(timestampMs, range));
     },
   };
 }

@@ -1,0 +1,87 @@
+import type { Trip, VideoSegment } from '../../../core/database/schema';
+import type {
+  SegmentLocation,
+  Timeline,
+  TimelineSegment,
+  TimeRange,
+} from '../interfaces/timeline.interface';
+import { getSegmentEndMs } from './incident-window.util';
+
+/** The camera takes up to this long to start or to change files. Review does not call that a gap. */
+export const SEGMENT_JOIN_TOLERANCE_MS = 2_000;
+const MIN_RANGE_DURATION_MS = 1_000;
+
+function getSegmentLocation({ localUri, state }: VideoSegment): SegmentLocation {
+  if (localUri !== null) {
+    return 'this_phone';
+  }
+  if (state === 'uploaded') {
+    return 'backup';
+  }
+  return state === 'deleted' ? 'deleted' : 'other_phone';
+}
+
+/** Whether this phone can read the segment's file, from its own disk or from the server. */
+export function isSegmentAvailable({ location }: TimelineSegment): boolean {
+  return location === 'this_phone' || location === 'backup';
+}
+
+/**
+ * Puts each of the chronological `segments` at its own start time, so that a missing one never
+ * shifts the others. The timeline extends beyond the trip's end to hold all segments and `markers`.
+ */
+export function buildTimeline(
+  trip: Pick<Trip, 'startedAt' | 'endedAt'>,
+  segments: readonly VideoSegment[],
+  markers: readonly { timestampMs: number }[],
+): Timeline {
+  const tripEndMs = Math.max(trip.endedAt ?? trip.startedAt, ...markers.map(marker => marker.timestampMs));
+
+  const timelineSegments = segments.map((segment, index) => {
+    const nextStartMs = segments[index + 1]?.startedAt ?? Infinity;
+    const assumedEndLimitMs =
+      segment.durationMs > 0 ? Infinity : Math.max(tripEndMs, segment.startedAt + MIN_RANGE_DURATION_MS);
+    return {
+      segment,
+      ordinal: index + 1,
+      startMs: segment.startedAt,
+      endMs: Math.min(getSegmentEndMs(segment), nextStartMs, assumedEndLimitMs),
+      location: getSegmentLocation(segment),
+      isDamaged: segment.fileStatus !== 'closed',
+    };
+  });
+
+  const startMs = Math.min(trip.startedAt, segments[0]?.startedAt ?? Infinity);
+  const endMs = Math.max(
+    tripEndMs,
+    startMs + MIN_RANGE_DURATION_MS,
+    ...timelineSegments.map(segment => segment.endMs),
+  );
+  return { startMs, endMs, segments: timelineSegments };
+}
+
+/** Returns the segment that shows `timestampMs`, or null in a gap. */
+export function findSegmentAt({ segments }: Timeline, timestampMs: number): TimelineSegment | null {
+  const upcoming = segments.find(({ endMs }) => endMs > timestampMs);
+  const candidate = upcoming ?? segments[segments.length - 1];
+  return candidate &&
+    timestampMs >= candidate.startMs - SEGMENT_JOIN_TOLERANCE_MS &&
+    timestampMs <= candidate.endMs + SEGMENT_JOIN_TOLERANCE_MS
+    ? candidate
+    : null;
+}
+
+export function isInRange(timestampMs: number, { startMs, endMs }: TimeRange): boolean {
+  return timestampMs >= startMs && timestampMs < endMs;
+}
+
+/** Returns the parts of `range` outside the chronological `coveredRanges`. */
+export function findUncoveredRanges(range: TimeRange, coveredRanges: readonly TimeRange[]): TimeRange[] {
+  const startTimes = [range.startMs, ...coveredRanges.map(({ endMs }) => endMs)];
+  return startTimes
+    .map((startMs, index) => ({
+      startMs: Math.max(startMs, range.startMs),
+      endMs: Math.min(coveredRanges[index]?.startMs ?? Infinity, range.endMs),
+    }))
+    .filter(({ startMs, endMs }) => endMs > startMs);
+}

@@ -1,5 +1,37 @@
-export type StorageServices = object;
+import type { AccountDependencies } from '../../core/account-dependencies';
+import { createObservable, type Observable } from '../../core/state/observable';
+import type { PreferenceServices } from '../preferences/preferences.services';
+import {
+  createVideoRepository,
+  type VideoRepository,
+} from './repositories/video.repository';
+import {
+  createVideoDeletion,
+  type VideoDeletion,
+} from './services/video-deletion.service';
 
-export function createStorageServices(_dependencies: object): StorageServices {
-  return {};
+export interface StorageServices extends VideoDeletion {
+  videos: VideoRepository;
+  /** Why backup cannot continue, in the driver's words. The sync module sets it. */
+  backupNotice: Observable<string | null>;
+}
+
+interface StorageDependencies extends Pick<
+  AccountDependencies,
+  'adapters' | 'database'
+> {
+  preferences: Pick<PreferenceServices, 'getPreferences'>;
+}
+
+export function createStorageServices({
+  adapters: { fileSystem },
+  database,
+  preferences,
+}: StorageDependencies): StorageServices {
+  const videos = createVideoRepository(database);
+  return {
+    ...createVideoDeletion({ videos, fileSystem, preferences }),
+    videos,
+    backupNotice: createObservable<string | null>(null),
+  };
 }

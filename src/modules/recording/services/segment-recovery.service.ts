@@ -1,0 +1,48 @@
+import { clamp } from 'es-toolkit/math';
+
+import type { WriteStatement } from '../../../core/database/database';
+import type { VideoSegment } from '../../../core/database/schema';
+import { SEGMENT_DURATION_MS } from '../../trips/utils/incident-window.util';
+import type { RecordingDependencies } from '../interfaces/recording-dependencies.interface';
+import {
+  buildSegmentDelete,
+  buildSegmentUpdate,
+  listOpenSegments,
+} from '../repositories/segment.repository';
+import { estimateDurationMs } from '../utils/segment-duration.util';
+
+/**
+ * Returns the statements that close the rows which a kill left open. Rows that were created ahead
+ * and never written to are deleted, with their empty files.
+ */
+export async function buildSegmentRecovery(
+  { adapters: { fileSystem }, database, preferences }: RecordingDependencies,
+  tripId: string,
+): Promise<WriteStatement[]> {
+  const { quality } = preferences.getPreferences();
+  const deletes: WriteStatement[] = [];
+  const writtenSegments: VideoSegment[] = [];
+
+  for (const segment of await listOpenSegments(database, tripId)) {
+    const sizeBytes = await fileSystem.getFileSize(segment.localUri);
+    if (sizeBytes) {
+      writtenSegments.push({ ...segment, sizeBytes });
+    } else {
+      await fileSystem.deletePath(segment.localUri);
+      deletes.push(buildSegmentDelete(database, segment.id));
+    }
+  }
+
+  const updates = writtenSegments.map(({ id, startedAt, sizeBytes }, index) => {
+    // Recorders never overlap, so a file with a written successor had been closed.
+    const successor = writtenSegments.at(index + 1);
+    return buildSegmentUpdate(database, id, {
+      sizeBytes,
+      fileStatus: successor ? 'closed' : 'damaged',
+      durationMs: successor
+        ? clamp(successor.startedAt - startedAt, 1, SEGMENT_DURATION_MS)
+        : estimateDurationMs(sizeBytes, quality),
+    });
+  });
+  return [...deletes, ...updates];
+}

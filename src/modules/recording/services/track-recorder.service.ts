@@ -1,0 +1,102 @@
+import type { WriteStatement } from '../../../core/database/database';
+import type { Fix } from '../../../core/interfaces/location.interface';
+import type { MotionSample } from '../../../core/interfaces/motion.interface';
+import type {
+  EventType,
+  Impact,
+  ScorerOutput,
+  ScorerTotals,
+} from '../../scoring';
+import type { GpsStatus } from '../interfaces/recording.interface';
+import type { TripContext } from '../interfaces/trip-context.interface';
+import {
+  buildEventUpsert,
+  buildFixInsert,
+} from '../repositories/trip.repository';
+import {
+  createTrackAnalyzer,
+  type TrackAnalysis,
+} from './track-analyzer.service';
+
+export const GPS_TIMEOUT_MS = 5_000;
+
+interface TrackListeners {
+  /** Called once per event, however often it grows. */
+  onEvent(type: EventType): void;
+  onImpact(impact: Impact): void;
+}
+
+/** Scores and stores fixes and motion samples as they arrive. */
+export interface TrackRecorder {
+  addFix(fix: Fix): void;
+  addMotionSamples(samples: MotionSample[]): void;
+  getTotals(): ScorerTotals;
+  /** Fixes that the scorer rejects count as no signal. */
+  getGpsStatus(nowMs: number): GpsStatus;
+  /** Queues the events that the scorer still holds. */
+  finishTrack(): TrackAnalysis;
+}
+
+export function createTrackRecorder(
+  { adapters: { clock }, database, trip, writeQueue }: TripContext,
+  { onEvent, onImpact }: TrackListeners,
+): TrackRecorder {
+  const analyzer = createTrackAnalyzer(trip);
+  const reportedEventKeys = new Set<string>();
+  let lastSignalMs: number | null = null;
+
+  /** SQLite stores NaN as NULL, and a write that can never succeed would block the queue. */
+  function isStorableFix({ timestampMs, lat, lng }: Fix): boolean {
+    return (
+      [timestampMs, lat, lng].every(Number.isFinite) &&
+      timestampMs >= trip.startedAt
+    );
+  }
+
+  function handleOutput(
+    { events, impacts }: ScorerOutput,
+    fixInserts: WriteStatement[] = [],
+  ): void {
+    if (fixInserts.length + events.length > 0) {
+      writeQueue.enqueue(
+        ...fixInserts,
+        ...events.map(event => buildEventUpsert(database, trip.id, event)),
+      );
+    }
+    for (const event of events) {
+      const key = `${event.type}:${event.timestampMs}`;
+      if (!reportedEventKeys.has(key)) {
+        reportedEventKeys.add(key);
+        onEvent(event.type);
+      }
+    }
+    impacts.forEach(onImpact);
+  }
+
+  return {
+    addFix(fix) {
+      if (!isStorableFix(fix)) {
+        return;
+      }
+      const output = analyzer.addFix(fix);
+      if (output.points.length > 0) {
+        lastSignalMs = clock.getNowMs();
+      }
+      handleOutput(output, [buildFixInsert(database, trip.id, fix)]);
+    },
+    addMotionSamples(samples) {
+      samples.forEach(sample => handleOutput(analyzer.addMotionSample(sample)));
+    },
+    getTotals: analyzer.getTotals,
+    getGpsStatus(nowMs) {
+      if (lastSignalMs === null) {
+        return 'searching';
+      }
+      return nowMs - lastSignalMs <= GPS_TIMEOUT_MS ? 'tracking' : 'lost';
+    },
+    finishTrack() {
+      handleOutput(analyzer.finish());
+      return analyzer.buildAnalysis();
+    },
+  };
+}

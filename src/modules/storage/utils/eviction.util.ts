@@ -1,0 +1,35 @@
+import { SPARED_SEGMENT_COUNT } from '../constants/storage.constant';
+import type { LocalSegment } from '../interfaces/storage.interface';
+import { calculateUsage } from './storage-usage.util';
+
+interface EvictionInput {
+  /** Oldest first. */
+  segments: readonly LocalSegment[];
+  limitBytes: number;
+  currentTripId: string;
+}
+
+/** Returns the oldest segments whose removal brings usage as near to `limitBytes` as the rules allow. */
+export function selectSegmentsToEvict({
+  segments,
+  limitBytes,
+  currentTripId,
+}: EvictionInput): LocalSegment[] {
+  const { usedBytes, protectedBytes } = calculateUsage(segments);
+  const sparedTripId = protectedBytes > limitBytes ? currentTripId : null;
+  const candidates = segments
+    .filter(segment => segment.fileStatus !== 'open')
+    .slice(0, -SPARED_SEGMENT_COUNT)
+    .filter(segment => !segment.isProtected && segment.tripId !== sparedTripId);
+
+  const selected: LocalSegment[] = [];
+  let excessBytes = usedBytes - limitBytes;
+  for (const segment of candidates) {
+    if (excessBytes <= 0) {
+      break;
+    }
+    selected.push(segment);
+    excessBytes -= segment.sizeBytes;
+  }
+  return selected;
+}

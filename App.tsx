@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,9 +10,11 @@ import { AdaptersProvider } from './src/core/adapters.context';
 import type { Adapters } from './src/core/interfaces/adapters.interface';
 import { AuthServicesProvider } from './src/modules/auth/auth.context';
 import { AppErrorBoundary, ToastHost } from './src/shared/components';
+import { useTheme } from './src/shared/theme';
 
 export function App({ adapters }: { adapters: Adapters }): ReactElement {
   const services = getAppServices(adapters);
+  const { isDark } = useTheme();
   const { RootHost } = adapters.views;
 
   return (
@@ -25,6 +28,7 @@ export function App({ adapters }: { adapters: Adapters }): ReactElement {
               </AppErrorBoundary>
             </AuthServicesProvider>
             <RootHost />
+            <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
             <ToastHost />
           </AdaptersProvider>
         </KeyboardProvider>

@@ -64,11 +64,15 @@ export function createLocationTracker(): LocationTracker {
     async startTracking({ notification, onFix }) {
       await configuration;
       subscription?.remove();
-      subscription = BackgroundGeolocation.onLocation(location => {
-        if (!location.sample) {
-          onFix(toFix(location));
-        }
-      });
+      subscription = BackgroundGeolocation.onLocation(
+        location => {
+          if (!location.sample) {
+            onFix(toFix(location));
+          }
+        },
+        // Without a failure callback, the library passes error objects to the callback above.
+        () => {},
+      );
       await BackgroundGeolocation.setConfig({
         app: {
           notification: {

@@ -27,6 +27,7 @@ export {
   QueryContent,
 } from './feedback/query-content.component';
 export { showToast, ToastHost } from './feedback/toast.component';
+export { DateField } from './fields/date-field.component';
 export { Field } from './fields/field.component';
 export { FormTextField } from './fields/form-text-field.component';
 export { SearchField } from './fields/search-field.component';

@@ -1,15 +1,17 @@
 import type { ScoredEvent } from '../interfaces/scoring.interface';
 import type { TrackSample } from '../interfaces/track.interface';
 import { createEvent, extendEvent } from '../utils/event.util';
-import { measureStep, type SpeedStep } from '../utils/speed-step.util';
+import {
+  estimateSpeedErrorKmh,
+  measureStep,
+  type SpeedStep,
+} from '../utils/speed-step.util';
 import { calculateSeverity, SPEED_ROUNDING_KMH } from '../utils/threshold.util';
 
 const STEP_MS = 1_000;
 const SUSTAINED_STEP_MS = 2_000;
-/** The samples that a step is judged by, up to one sample after it. */
-const WINDOW_MS = 5_500;
-/** The speed error assumed for each km/h of mismatch between speeds and positions. */
-const ERROR_PER_MISMATCH = 1.5;
+/** A step is judged by the 4 s before it and the one sample after it. */
+const WINDOW_MS = 6_500;
 const MAX_STEADY_RATE_KMH_PER_S = 2;
 /** 3 s, plus an allowance for jitter in the fix interval. */
 const MERGE_WINDOW_MS = 3_250;
@@ -53,9 +55,7 @@ export function createHarshEventDetector(
       );
     }
 
-    const errorKmh =
-      ERROR_PER_MISMATCH *
-      Math.max(...windowSteps.map(other => other?.mismatchKmh ?? 0));
+    const errorKmh = estimateSpeedErrorKmh(windowSteps);
     // A change that lasts 2 s is twice as large, against the same error.
     const sustainedRateKmhPerS =
       measureStep(samples, endIndex, SUSTAINED_STEP_MS)?.rateKmhPerS ?? 0;

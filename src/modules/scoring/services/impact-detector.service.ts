@@ -4,15 +4,17 @@ import type {
 } from '../../../core/interfaces/motion.interface';
 import type { Impact } from '../interfaces/scoring.interface';
 import {
+  addScaledVector,
   applyLowPass,
   calculateMagnitude,
   GRAVITY_MPS2,
-  subtractVectors,
+  ZERO_VECTOR,
 } from '../utils/vector.util';
 
 const GRAVITY_TIME_CONSTANT_MS = 1_000;
-/** Potholes shake a mounted phone by up to about 2.3 g. */
-const MIN_PULSE_G = 3;
+const MIN_PULSE_G = 2;
+/** Potholes shake a mounted phone by up to about 2.3 g, and some sensors clip at 4 g. */
+const MIN_PEAK_G = 3.5;
 /** A tap on the phone can be as sharp as a collision, but is too brief to change its velocity this much. */
 const MIN_VELOCITY_CHANGE_MPS = 1.5;
 /** A pulse is cut off here, so that the impact is reported while shaking continues. */
@@ -20,7 +22,7 @@ const MAX_PULSE_MS = 300;
 const MERGE_WINDOW_MS = 5_000;
 
 interface Pulse extends Impact {
-  velocityChangeMps: number;
+  velocityChangeMps: Vector3;
 }
 
 interface ImpactDetector {
@@ -39,7 +41,8 @@ export function createImpactDetector(
   function flush(): void {
     if (
       pulse &&
-      pulse.velocityChangeMps >= MIN_VELOCITY_CHANGE_MPS &&
+      pulse.peakG >= MIN_PEAK_G &&
+      calculateMagnitude(pulse.velocityChangeMps) >= MIN_VELOCITY_CHANGE_MPS &&
       Math.abs(pulse.timestampMs - lastImpactMs) > MERGE_WINDOW_MS
     ) {
       lastImpactMs = pulse.timestampMs;
@@ -53,10 +56,8 @@ export function createImpactDetector(
     intervalMs: number,
   ): void {
     gravity ??= acceleration;
-    const accelerationMps2 = calculateMagnitude(
-      subtractVectors(acceleration, gravity),
-    );
-    const accelerationG = accelerationMps2 / GRAVITY_MPS2;
+    const linearAcceleration = addScaledVector(acceleration, gravity, -1);
+    const accelerationG = calculateMagnitude(linearAcceleration) / GRAVITY_MPS2;
     gravity = applyLowPass(
       gravity,
       acceleration,
@@ -67,9 +68,13 @@ export function createImpactDetector(
       flush();
       return;
     }
-    pulse ??= { timestampMs, peakG: 0, velocityChangeMps: 0 };
+    pulse ??= { timestampMs, peakG: 0, velocityChangeMps: ZERO_VECTOR };
     pulse.peakG = Math.max(pulse.peakG, accelerationG);
-    pulse.velocityChangeMps += (accelerationMps2 * intervalMs) / 1_000;
+    pulse.velocityChangeMps = addScaledVector(
+      pulse.velocityChangeMps,
+      linearAcceleration,
+      intervalMs / 1_000,
+    );
     if (timestampMs - pulse.timestampMs >= MAX_PULSE_MS) {
       flush();
     }

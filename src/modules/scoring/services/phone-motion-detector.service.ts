@@ -17,10 +17,12 @@ import {
 /** Taps and potholes swing both ways, so they cancel out within this time. */
 const SMOOTHING_TIME_CONSTANT_MS = 500;
 const RESTING_TIME_CONSTANT_MS = 10_000;
-const MIN_TILT_RAD = (25 * Math.PI) / 180;
+const MIN_TILT_RAD = (35 * Math.PI) / 180;
+const MIN_TILT_DURATION_MS = 700;
+/** A phone that stays tilted for this long has been put down in a new orientation. */
+const MAX_TILT_DURATION_MS = 180_000;
 /** A car in a tight corner turns at under 1 rad/s. */
 const MIN_ROTATION_RATE_RAD_PER_S = 1.5;
-const MIN_DURATION_MS = 300;
 const MERGE_WINDOW_MS = 30_000;
 
 interface PhoneMotionDetector {
@@ -99,24 +101,34 @@ export function createPhoneMotionDetector(
       intervalMs,
       SMOOTHING_TIME_CONSTANT_MS,
     );
-    resting =
-      vehicle && resting
-        ? applyLowPass(
-            resting,
-            acceleration,
-            intervalMs,
-            RESTING_TIME_CONSTANT_MS,
-          )
-        : acceleration;
-
-    const thresholdRatio = Math.max(
-      calculateTiltRad(acceleration, resting) / MIN_TILT_RAD,
-      calculateMagnitude(rotationRate) / MIN_ROTATION_RATE_RAD_PER_S,
-    );
-    if (!vehicle || thresholdRatio < 1) {
+    const tiltDurationMs = sample.timestampMs - lastAtRestMs;
+    if (!vehicle || !resting || tiltDurationMs > MAX_TILT_DURATION_MS) {
+      resting = acceleration;
       lastAtRestMs = sample.timestampMs;
-    } else if (sample.timestampMs - lastAtRestMs >= MIN_DURATION_MS) {
-      recordMotion(sample.timestampMs, thresholdRatio, vehicle);
+      return;
+    }
+
+    const tiltRatio = calculateTiltRad(acceleration, resting) / MIN_TILT_RAD;
+    const rotationRatio =
+      calculateMagnitude(rotationRate) / MIN_ROTATION_RATE_RAD_PER_S;
+    if (tiltRatio < 1) {
+      resting = applyLowPass(
+        resting,
+        acceleration,
+        intervalMs,
+        RESTING_TIME_CONSTANT_MS,
+      );
+      lastAtRestMs = sample.timestampMs;
+    }
+    if (
+      (tiltRatio >= 1 && tiltDurationMs >= MIN_TILT_DURATION_MS) ||
+      rotationRatio >= 1
+    ) {
+      recordMotion(
+        sample.timestampMs,
+        Math.max(tiltRatio, rotationRatio),
+        vehicle,
+      );
     }
   }
 

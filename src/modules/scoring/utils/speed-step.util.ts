@@ -1,3 +1,5 @@
+import { clamp, sum } from 'es-toolkit/math';
+
 import { MAX_FIX_INTERVAL_MS } from '../constants/scoring.constant';
 import type {
   PointWithSpeed,
@@ -5,8 +7,15 @@ import type {
 } from '../interfaces/track.interface';
 import { calculateSpeedKmh, hasSpeed } from './fix.util';
 
-/** Coordinates rounded to six decimals shift a one-second leg by up to this much. */
-const POSITION_ROUNDING_KMH = 0.6;
+/** Coordinates rounded to six decimals shift a one-second leg by about this much. */
+const POSITION_ROUNDING_KMH = 0.3;
+/** Timestamps that are 15 ms off shift the speed of a one-second leg by this fraction. */
+const TIMING_TOLERANCE = 0.015;
+/** The speed error assumed for each km/h of mismatch between speeds and positions. */
+const ERROR_PER_MISMATCH = 1.5;
+/** Net mismatch divided by total mismatch: near 1 for a lagging speed, near 0 for scattered positions. */
+const MIN_BIAS_RATIO = 0.7;
+const MAX_SCATTER_ERROR_KMH = 7;
 
 /** The change of speed between two samples. */
 export interface SpeedStep {
@@ -17,7 +26,7 @@ export interface SpeedStep {
   isSpeedReported: boolean;
   /**
    * How far the mean speed given by the positions lies outside the range from the
-   * start speed to the end speed. It is 0 on a clean track.
+   * start speed to the end speed: negative below it, positive above. It is 0 on a clean track.
    */
   mismatchKmh: number;
 }
@@ -52,9 +61,16 @@ export function measureStep(
     last.pathLengthM - first.pathLengthM,
     intervalMs,
   );
-  const excessKmh = Math.max(
-    positionSpeedKmh - Math.max(start.speedKmh, end.speedKmh),
-    Math.min(start.speedKmh, end.speedKmh) - positionSpeedKmh,
+  const excessKmh =
+    positionSpeedKmh -
+    clamp(
+      positionSpeedKmh,
+      Math.min(start.speedKmh, end.speedKmh),
+      Math.max(start.speedKmh, end.speedKmh),
+    );
+  const toleranceKmh = Math.max(
+    POSITION_ROUNDING_KMH,
+    TIMING_TOLERANCE * positionSpeedKmh,
   );
   return {
     start,
@@ -63,6 +79,22 @@ export function measureStep(
     rateKmhPerS:
       (end.speedKmh - start.speedKmh) / Math.max(1, intervalMs / 1_000),
     isSpeedReported: first.isSpeedReported && last.isSpeedReported,
-    mismatchKmh: Math.max(0, excessKmh - POSITION_ROUNDING_KMH),
+    mismatchKmh: excessKmh - clamp(excessKmh, -toleranceKmh, toleranceKmh),
   };
+}
+
+/**
+ * How wrong the reported speeds of `steps` may be. Mismatches of one sign mean that
+ * the speed lags or is stuck. Mismatches that cancel out are scatter in the
+ * positions, which says less about the speed, so their effect is capped.
+ */
+export function estimateSpeedErrorKmh(
+  steps: readonly (SpeedStep | null)[],
+): number {
+  const mismatchesKmh = steps.map(step => step?.mismatchKmh ?? 0);
+  const magnitudesKmh = mismatchesKmh.map(Math.abs);
+  const errorKmh = ERROR_PER_MISMATCH * Math.max(...magnitudesKmh);
+  const isBiased =
+    Math.abs(sum(mismatchesKmh)) >= MIN_BIAS_RATIO * sum(magnitudesKmh);
+  return isBiased ? errorKmh : Math.min(errorKmh, MAX_SCATTER_ERROR_KMH);
 }

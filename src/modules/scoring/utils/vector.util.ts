@@ -7,8 +7,17 @@ export function calculateMagnitude({ x, y, z }: Vector3): number {
   return Math.sqrt(x * x + y * y + z * z);
 }
 
-export function subtractVectors(a: Vector3, b: Vector3): Vector3 {
-  return { x: a.x - b.x, y: a.y - b.y, z: a.z - b.z };
+/** Returns `a + factor * b`. */
+export function addScaledVector(
+  a: Vector3,
+  b: Vector3,
+  factor: number,
+): Vector3 {
+  return {
+    x: a.x + factor * b.x,
+    y: a.y + factor * b.y,
+    z: a.z + factor * b.z,
+  };
 }
 
 export function calculateAngleRad(a: Vector3, b: Vector3): number {

@@ -1,0 +1,52 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import {
+  AppText,
+  BadgeGroup,
+  Card,
+  ScoreRing,
+} from '../../../shared/components';
+import { SPACING } from '../../../shared/theme';
+import { CURRENT_SCORE_DAY_COUNT } from '../constants/feedback.constant';
+import { getScoreHeadlines } from '../utils/score-headline.util';
+
+const NARROW_WINDOW_WIDTH = 360;
+
+interface DrivingScoreCardProps extends PropsWithChildren {
+  score: number | null;
+  onPress?: () => void;
+}
+
+/** The 30-day score. `children` are its badges. */
+export function DrivingScoreCard({
+  score,
+  onPress,
+  children,
+}: DrivingScoreCardProps): ReactElement {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <ScoreRing score={score} size={isNarrow ? 68 : 88} />
+      <View style={styles.texts}>
+        <AppText variant="caption">
+          Driving score · last {CURRENT_SCORE_DAY_COUNT} days
+        </AppText>
+        <AppText variant="heading" style={styles.headline}>
+          {score === null ? 'No score yet' : getScoreHeadlines(score).driver}
+        </AppText>
+        {score === null ? (
+          <AppText variant="caption">It appears after your next trip.</AppText>
+        ) : (
+          <BadgeGroup>{children}</BadgeGroup>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.card },
+  texts: { flex: 1 },
+  headline: { marginBottom: 4 },
+});

@@ -73,6 +73,7 @@ def load_config() -> dict[str, Any]:
         "RATELIMIT_HEADERS_ENABLED": True,
         "CELERY": {
             "broker_url": redis_url,
+            "task_default_queue": env.str("TASK_QUEUE_NAME", "clearmile"),
             # Publishing fails immediately without Redis instead of blocking the request.
             "task_publish_retry": False,
             "broker_transport_options": {

@@ -1,3 +1,4 @@
+import re
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -33,3 +34,18 @@ def create_account(email, *, display_name="Driver", is_email_verified=True):
     user.is_email_verified = is_email_verified
     grant = start_session(user)
     return Account(user.id, user.email, grant.access_token, grant.refresh_token)
+
+
+def log_in(client, email, password=PASSWORD, **request_options):
+    return client.post(
+        "/auth/login", json={"email": email, "password": password}, **request_options
+    )
+
+
+def parse_code(message):
+    """Return the code in a mailed `message`."""
+    return re.search(r"\d{6}", message.body).group()
+
+
+def build_wrong_code(code):
+    return "000000" if code != "000000" else "111111"

@@ -1,11 +1,15 @@
+from unittest.mock import Mock
+
 import pytest
 from argon2 import PasswordHasher, profiles
 from flask.testing import FlaskClient
+from kombu.exceptions import OperationalError
 
 from clearmile.app import create_app
 from clearmile.auth import passwords
 from clearmile.database import db
 from clearmile.extensions import limiter, mail
+from clearmile.task_queue import AppContextTask
 from tests.accounts import create_account
 
 
@@ -74,3 +78,8 @@ def other_account(app):
 def outbox(app):
     with mail.record_messages() as messages:
         yield messages
+
+
+@pytest.fixture
+def unreachable_broker(monkeypatch):
+    monkeypatch.setattr(AppContextTask, "apply_async", Mock(side_effect=OperationalError))

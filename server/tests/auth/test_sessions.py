@@ -2,13 +2,10 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.accounts import PASSWORD, build_auth_headers
+from clearmile.auth.tasks import delete_idle_sessions
+from tests.accounts import PASSWORD, build_auth_headers, log_in
 
 REGISTRATION = {"email": "new@example.com", "password": PASSWORD, "displayName": "Driver"}
-
-
-def log_in(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
 
 
 def test_registration_starts_a_session(client):
@@ -89,3 +86,25 @@ def test_logout_keeps_other_sessions(client, account):
     client.post("/auth/logout", headers=build_auth_headers(second_grant["refreshToken"]))
 
     assert client.post("/auth/refresh", headers=account.refresh_headers).status_code == 200
+
+
+def test_logout_revokes_the_access_token(client, account):
+    client.post("/auth/logout", headers=account.refresh_headers)
+
+    assert client.get("/account", headers=account.headers).status_code == 401
+
+
+def test_access_token_expires_after_15_minutes(client, account, time_machine):
+    time_machine.move_to(datetime.now(UTC) + timedelta(minutes=16))
+
+    assert client.get("/account", headers=account.headers).json["code"] == "token_expired"
+
+
+def test_only_sessions_idle_for_a_year_are_deleted(client, account, other_account, time_machine):
+    time_machine.move_to(datetime.now(UTC) + timedelta(days=366))
+    client.post("/auth/refresh", headers=account.refresh_headers)
+
+    delete_idle_sessions()
+
+    assert client.post("/auth/refresh", headers=account.refresh_headers).status_code == 200
+    assert client.post("/auth/refresh", headers=other_account.refresh_headers).status_code == 401

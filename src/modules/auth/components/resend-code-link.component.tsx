@@ -12,7 +12,7 @@ export function ResendCodeLink({
 }): ReactElement {
   const resend = useMutation({
     mutationFn: sendCode,
-    onSuccess: () => showToast('New code sent', 'success'),
+    onSuccess: () => showToast('New code sent'),
     onError: error => showToast(toApiError(error).message, 'error'),
   });
   return (

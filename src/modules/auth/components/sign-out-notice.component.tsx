@@ -27,7 +27,7 @@ function DeletedAccountNotice({ user }: { user: User }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const wipe = useMutation({
     mutationFn: () => session.wipeAccount(user.id),
-    onSuccess: () => showToast('Trips and video erased', 'success'),
+    onSuccess: () => showToast('Trips and video erased'),
     onError: () => showToast('Reopen Clearmile to finish erasing.', 'error'),
   });
   return (

@@ -4,7 +4,7 @@ import { useObservable } from '../../../core/state/use-observable.hook';
 import { useAuthServices } from '../auth.context';
 import type { User } from '../interfaces/session.interface';
 
-/** Keeps returning the last user while the signed-in screens unmount. */
+/** Still returns a user after sign-out, until the calling component unmounts. */
 export function useCurrentUser(): User {
   const state = useObservable(useAuthServices().session.state);
   const signedInUser = state.status === 'signedIn' ? state.user : null;

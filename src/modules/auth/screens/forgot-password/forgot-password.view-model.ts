@@ -41,7 +41,7 @@ export function useForgotPasswordViewModel(
     defaultValues: { code: '', newPassword: '' },
     async sendRequest(values) {
       await account.resetPassword({ ...values, email: recipient });
-      showToast('Password changed', 'success');
+      showToast('Password changed');
     },
   });
 

@@ -16,7 +16,7 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactElement {
     route.params?.email,
   );
   return (
-    <Screen hasBackButton={false} contentStyle={styles.centeredContent}>
+    <Screen contentStyle={styles.centeredContent}>
       <AuthHeading
         image={<AuthLogo />}
         title="Sign in"

@@ -12,7 +12,7 @@ import { useSignUpViewModel } from './sign-up.view-model';
 export function SignUpScreen(): ReactElement {
   const { form, openSignIn } = useSignUpViewModel();
   return (
-    <Screen hasBackButton={false} contentStyle={styles.centeredContent}>
+    <Screen contentStyle={styles.centeredContent}>
       <AuthHeading
         image={<AuthLogo />}
         title="Create an account"

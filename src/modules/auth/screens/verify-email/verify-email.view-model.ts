@@ -25,7 +25,7 @@ export function useVerifyEmailViewModel(): VerifyEmailViewModel {
     defaultValues: { code: '' },
     async sendRequest(verification) {
       await account.verifyEmail(verification);
-      showToast('Email verified', 'success');
+      showToast('Email verified');
       if (navigation.isFocused()) {
         navigation.goBack();
       }

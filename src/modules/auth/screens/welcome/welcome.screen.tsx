@@ -16,7 +16,6 @@ export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
   return (
     <Screen
-      hasBackButton={false}
       contentStyle={styles.centeredContent}
       footer={
         <>

@@ -79,11 +79,13 @@ def list_shared_links(viewer: User) -> list[SharedLink]:
 
 def create_pending_link(driver: User, viewer_email: str) -> ViewerLink:
     if viewer_email == driver.email:
-        raise ApiError(409, "own_email", "This is your own email. Enter your viewer's.")
+        message = "This is your own email. Enter your viewer's."
+        raise ApiError(409, "own_email", message, {"email": [message]})
     begin_write_transaction()
     links = list_driver_links(driver.id)
     if any(link.viewer_email == viewer_email for link in links):
-        raise ApiError(409, "already_invited", "You have already invited this email.")
+        message = "You have already invited this email."
+        raise ApiError(409, "already_invited", message, {"email": [message]})
     if len(links) >= MAX_LINKS_PER_DRIVER:
         message = f"You can have up to {MAX_LINKS_PER_DRIVER} viewers. Revoke one to add another."
         raise ApiError(409, "too_many_viewers", message)

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { ListRow, TextButton } from '../../../shared/components';
+import { useToday } from '../../../shared/hooks/use-today.hook';
+import { formatRelativeDate } from '../../../shared/utils/date-format.util';
+import { toLocalDate } from '../../../shared/utils/local-date.util';
+import type { ViewerLink } from '../repositories/viewer-link.repository';
+
+interface ViewerRowProps {
+  link: ViewerLink;
+  onRevoke(link: ViewerLink): void;
+}
+
+export function ViewerRow({ link, onRevoke }: ViewerRowProps): ReactElement {
+  const invitationDate = formatRelativeDate(
+    toLocalDate(link.createdAt),
+    useToday(),
+  ).replace(/Today|Yesterday/, dayName => dayName.toLowerCase());
+  const isAccepted = link.state === 'accepted';
+  return (
+    <ListRow
+      icon={isAccepted ? 'person-outline' : 'mail-outline'}
+      tone={isAccepted ? 'success' : 'warning'}
+      title={link.viewerEmail}
+      subtitle={isAccepted ? 'Accepted' : `Pending · invited ${invitationDate}`}
+      action={
+        <TextButton
+          label="Revoke"
+          aria-label={`Revoke ${link.viewerEmail}`}
+          tone="danger"
+          onPress={() => onRevoke(link)}
+        />
+      }
+    />
+  );
+}

@@ -25,18 +25,3 @@ export function createReadingSchema(
         ),
     );
 }
-
-/** Says how `text` will be saved, so that a misread separator is seen before saving. */
-export function describeParsedReading(
-  text: string,
-  formatter: UnitFormatter,
-): string | undefined {
-  const reading = formatter.parseNumber(text);
-  if (reading === null) {
-    return undefined;
-  }
-  // Three decimals would look like a thousands group.
-  const [, fraction = ''] = String(reading).split('.');
-  const fractionDigits = Math.min(fraction.length, 2);
-  return `Saves as ${formatter.formatNumber(reading, fractionDigits)} ${formatter.distanceUnit}`;
-}

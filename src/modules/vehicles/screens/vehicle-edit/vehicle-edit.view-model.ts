@@ -9,12 +9,12 @@ import type { Vehicle } from '../../../../core/database/schema';
 import { showToast } from '../../../../shared/components';
 import { useClockSelector } from '../../../../shared/hooks/use-clock-selector.hook';
 import { useUnitFormatter } from '../../../preferences/hooks/use-unit-formatter.hook';
-import { describeParsedReading } from '../../schemas/reading.schema';
 import {
   createVehicleSchema,
   type ParsedVehicleForm,
   type VehicleFormValues,
 } from '../../schemas/vehicle.schema';
+import { describeParsedReading } from '../../utils/reading-description.util';
 import { useVehicleServices } from '../../vehicles.context';
 
 interface VehicleEditViewModel {

@@ -14,7 +14,7 @@ export const STATUS_NOTIFICATIONS = {
     body: 'Your route is still being recorded. Open Clearmile to resume video.',
   },
   idle: {
-    title: 'Video is paused while you’re parked',
+    title: "Video is paused while you're parked",
     body: 'It resumes when you drive on. The trip ends after an hour parked.',
   },
   low_disk: {
@@ -22,7 +22,7 @@ export const STATUS_NOTIFICATIONS = {
     body: 'Your phone is almost full. Your route is still being recorded.',
   },
   location_denied: {
-    title: 'Your route isn’t being recorded',
+    title: "Your route isn't being recorded",
     body: 'Allow precise location for Clearmile in your phone’s settings.',
   },
 };

@@ -1,5 +1,9 @@
 import type { Adapters } from '../../../core/interfaces/adapters.interface';
-import type { Fix } from '../../../core/interfaces/location.interface';
+import type {
+  Fix,
+  TrackingOptions,
+} from '../../../core/interfaces/location.interface';
+import { createSerialQueue } from '../../../core/state/serial-queue';
 import { TRACKING_NOTIFICATION } from '../constants/notification.constant';
 
 const RETRY_DELAY_MS = 5_000;
@@ -7,6 +11,7 @@ const RETRY_DELAY_MS = 5_000;
 export interface LocationSupervisor {
   /** Starts tracking, and starts it again after a failure or once the permission is back. */
   superviseTracking(nowMs: number, hasPermission: boolean): void;
+  requestRestart(): void;
   /** No fix is delivered after this call. Never rejects. */
   stopTracking(): Promise<void>;
 }
@@ -15,43 +20,40 @@ export function createLocationSupervisor(
   { clock, crashReporter, location }: Adapters,
   onFix: (fix: Fix) => void,
 ): LocationSupervisor {
+  const runSerially = createSerialQueue();
   let nextStartMs = 0;
-  let hasStarted = false;
   let isStopped = false;
-  let lastOperation = Promise.resolve();
+  const options: TrackingOptions = {
+    notification: TRACKING_NOTIFICATION,
+    onFix(fix) {
+      if (!isStopped) {
+        onFix(fix);
+      }
+    },
+  };
 
-  async function restartTracking(): Promise<void> {
-    if (hasStarted) {
-      await location.stopTracking();
-    }
-    hasStarted = true;
-    await location.startTracking({
-      notification: TRACKING_NOTIFICATION,
-      onFix(fix) {
-        if (!isStopped) {
-          onFix(fix);
-        }
-      },
-    });
+  function requestRestart(): void {
+    nextStartMs = 0;
   }
 
   return {
     superviseTracking(nowMs, hasPermission) {
       if (!hasPermission) {
-        nextStartMs = 0;
-      } else if (nowMs >= nextStartMs && !isStopped) {
+        requestRestart();
+      } else if (nowMs >= nextStartMs) {
         nextStartMs = Infinity;
-        lastOperation = lastOperation.then(restartTracking).catch(error => {
+        runSerially(() => location.startTracking(options)).catch(error => {
           crashReporter.reportError(error);
           nextStartMs = clock.getNowMs() + RETRY_DELAY_MS;
         });
       }
     },
+    requestRestart,
     stopTracking() {
       isStopped = true;
-      return lastOperation
-        .then(() => location.stopTracking())
-        .catch(crashReporter.reportError);
+      return runSerially(() => location.stopTracking()).catch(
+        crashReporter.reportError,
+      );
     },
   };
 }

@@ -1,4 +1,5 @@
 import { executeBatch } from '../../../core/database/database';
+import { createSerialQueue } from '../../../core/state/serial-queue';
 import type { RecordingDependencies } from '../interfaces/recording-dependencies.interface';
 import {
   buildSegmentUpdate,
@@ -18,10 +19,10 @@ export function createSegmentMaintenance({
   database,
   storage,
 }: RecordingDependencies): SegmentMaintenance {
-  let lastJob = Promise.resolve();
+  const runSerially = createSerialQueue();
 
   function scheduleJob(job: () => Promise<void>): void {
-    lastJob = lastJob.then(job).catch(crashReporter.reportError);
+    runSerially(job).catch(crashReporter.reportError);
   }
 
   async function hashSegment(id: string, localUri: string): Promise<void> {
@@ -41,6 +42,6 @@ export function createSegmentMaintenance({
     scheduleEviction: currentTripId =>
       scheduleJob(() => storage.evictSegments(currentTripId)),
     scheduleHashing: () => scheduleJob(hashSegments),
-    waitUntilIdle: () => lastJob,
+    waitUntilIdle: () => runSerially(() => Promise.resolve()),
   };
 }

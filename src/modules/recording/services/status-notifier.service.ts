@@ -1,4 +1,5 @@
 import type { Adapters } from '../../../core/interfaces/adapters.interface';
+import { createSerialQueue } from '../../../core/state/serial-queue';
 import {
   STATUS_NOTIFICATION_ID,
   STATUS_NOTIFICATIONS,
@@ -24,8 +25,8 @@ export function createStatusNotifier({
   crashReporter,
   notifications,
 }: Adapters): (status: TripStatus) => void {
+  const runSerially = createSerialQueue();
   let shownKey: NotificationKey | null = null;
-  let lastOperation = Promise.resolve();
 
   function applyNotification(key: NotificationKey | null): Promise<void> {
     return key === null
@@ -40,9 +41,9 @@ export function createStatusNotifier({
     const key = selectNotificationKey(status);
     if (key !== shownKey) {
       shownKey = key;
-      lastOperation = lastOperation
-        .then(() => applyNotification(key))
-        .catch(crashReporter.reportError);
+      runSerially(() => applyNotification(key)).catch(
+        crashReporter.reportError,
+      );
     }
   };
 }

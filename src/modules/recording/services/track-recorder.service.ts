@@ -2,8 +2,8 @@ import type { WriteStatement } from '../../../core/database/database';
 import type { Fix } from '../../../core/interfaces/location.interface';
 import type { MotionSample } from '../../../core/interfaces/motion.interface';
 import type {
-  EventType,
   Impact,
+  ScoredEvent,
   ScorerOutput,
   ScorerTotals,
 } from '../../scoring';
@@ -22,7 +22,7 @@ export const GPS_TIMEOUT_MS = 5_000;
 
 interface TrackListeners {
   /** Called once per event, however often it grows. */
-  onEvent(type: EventType): void;
+  onEvent(event: ScoredEvent): void;
   onImpact(impact: Impact): void;
 }
 
@@ -67,7 +67,7 @@ export function createTrackRecorder(
       const key = `${event.type}:${event.timestampMs}`;
       if (!reportedEventKeys.has(key)) {
         reportedEventKeys.add(key);
-        onEvent(event.type);
+        onEvent(event);
       }
     }
     impacts.forEach(onImpact);

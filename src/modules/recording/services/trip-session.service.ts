@@ -65,7 +65,7 @@ export function startTripSession(
   const incidents = createIncidentRecorder(context);
   const location = createLocationSupervisor(adapters, handleFix);
   const track = createTrackRecorder(context, {
-    onEvent: type => alerts.showAlert({ kind: 'event', type }),
+    onEvent: alerts.showEventAlert,
     onImpact: impact => handleIncident({ ...impact, source: 'impact' }),
   });
   const video = createVideoSupervisor(context, {
@@ -89,7 +89,7 @@ export function startTripSession(
       trigger,
       hasPosition ? track.getTotals().lastPoint : null,
     );
-    alerts.showAlert({ kind: 'incident', source: trigger.source });
+    alerts.showIncidentAlert(trigger.source);
     // What follows an incident in a parked vehicle must be filmed too.
     idleTimer.resetTimer();
   }
@@ -158,7 +158,11 @@ export function startTripSession(
     readouts.setValue({ speedKmh, distanceM, elapsedS });
   }
 
-  function handleAppStateChange(): void {
+  function handleAppStateChange(isForeground: boolean): void {
+    // Android drops the location listener when it destroys the activity.
+    if (isForeground && track.getGpsStatus(clock.getNowMs()) !== 'tracking') {
+      location.requestRestart();
+    }
     superviseTrip();
     deviceMonitor.refreshConditions().then(superviseTrip);
   }

@@ -10,7 +10,8 @@ import type { SegmentStore } from './segment-store.service';
 
 /** Long enough for a recorder that calls back 5 s late. */
 const STOP_TIMEOUT_MS = 7_000;
-const CLOSE_TIMEOUT_MS = 3_000;
+/** Long enough for a pending `openSession`: on Android a late close also ends the next session. */
+const CLOSE_TIMEOUT_MS = 10_000;
 
 interface CaptureOptions {
   segments: SegmentStore;

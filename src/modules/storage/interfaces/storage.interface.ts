@@ -38,3 +38,6 @@ export interface VideoDeletionOptions {
   keepsProtected: boolean;
   keepsCloudCopy: boolean;
 }
+
+/** `waiting`: backup is on, and the connection or a failure holds it back. */
+export type BackupActivity = 'off' | 'waiting' | 'running';

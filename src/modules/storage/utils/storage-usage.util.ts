@@ -38,9 +38,9 @@ export function isDiskFull({ freeBytes }: DiskSpace): boolean {
   return freeBytes < MIN_FREE_DISK_BYTES;
 }
 
-function convertBytesToMinutes(
+export function convertBytesToMinutes(
   bytes: number,
-  { quality }: StorageState,
+  { quality }: Pick<Preferences, 'quality'>,
 ): number {
   const bytesPerMinute = (VIDEO_BITS_PER_SECOND[quality] / 8) * 60;
   return Math.max(0, Math.floor(bytes / bytesPerMinute));

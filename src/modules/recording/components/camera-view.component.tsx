@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAdapters } from '../../../core/adapters.context';
+import { useObservableSelector } from '../../../core/state/use-observable.hook';
+import { createThemedStyles } from '../../../shared/theme';
+import type { ActiveTrip } from '../interfaces/recording.interface';
+
+/**
+ * The preview stays mounted, because Android delivers no frames without it. While nothing is
+ * written it is covered, so that its last frame does not look like a running recording.
+ */
+export function CameraView({ trip }: { trip: ActiveTrip }): ReactElement {
+  const styles = useStyles();
+  const { CameraPreview } = useAdapters().views;
+  const isCovered = useObservableSelector(
+    trip.status,
+    ({ video }) => video !== 'writing',
+  );
+  return (
+    <>
+      <CameraPreview style={StyleSheet.absoluteFill} />
+      {isCovered && <View style={[StyleSheet.absoluteFill, styles.cover]} />}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  cover: { backgroundColor: colors.border },
+}));

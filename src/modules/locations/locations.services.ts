@@ -1,14 +1,26 @@
-import type { LatLng } from '../../shared/utils/geo.util';
+import type { AccountDependencies } from '../../core/account-dependencies';
+import type { SavedLocation } from '../../core/database/schema';
+import {
+  countTripsByLabel,
+  listLocations,
+} from './repositories/location.repository';
+import {
+  createLabelService,
+  type LabelService,
+} from './services/label.service';
 
 export interface LocationServices {
-  labels: {
-    findLabel(position: LatLng): Promise<string | null>;
-    relabelTrips(tripIds?: string[]): Promise<void>;
-  };
+  labels: LabelService;
+  listLocations(): Promise<SavedLocation[]>;
+  countTripsByLabel(): Promise<Map<string, number>>;
 }
 
-export function createLocationServices(
-  _dependencies: object,
-): LocationServices {
-  return { labels: { findLabel: async () => null, async relabelTrips() {} } };
+export function createLocationServices({
+  database,
+}: Pick<AccountDependencies, 'database'>): LocationServices {
+  return {
+    labels: createLabelService(database),
+    listLocations: () => listLocations(database),
+    countTripsByLabel: () => countTripsByLabel(database),
+  };
 }

@@ -1,0 +1,92 @@
+import { buildIncident } from '../../../../test/factories/incident.factory';
+import { insertTrip } from '../../../../test/factories/trip.factory';
+import { incidents } from '../../../core/database/schema';
+import { listDatePresets } from '../utils/date-range.util';
+import { createHistoryFixture } from './history-fixture';
+
+it('pages through every trip once, newest first', async () => {
+  const startTimes = Array.from(
+    { length: 65 },
+    (_, index) => Math.floor(index / 4) * 36_000_000,
+  );
+  const { history } = await createHistoryFixture(
+    startTimes.map(startedAt => ({ startedAt })),
+  );
+
+  const listedTrips = [];
+  let cursor = null;
+  do {
+    const page = await history.readTripPage({}, cursor);
+    listedTrips.push(...page.trips);
+    cursor = page.nextCursor;
+  } while (cursor);
+
+  expect(listedTrips.map(({ startedAt }) => startedAt)).toEqual(
+    startTimes.reverse(),
+  );
+  expect(new Set(listedTrips.map(({ id }) => id)).size).toBe(65);
+});
+
+it('includes the first and the last day of a date range', async () => {
+  const { findTripIds } = await createHistoryFixture([
+    { id: 'before', startedAt: new Date(2026, 4, 31, 23, 59).getTime() },
+    { id: 'first', startedAt: new Date(2026, 5, 1, 0, 0).getTime() },
+    { id: 'last', startedAt: new Date(2026, 5, 30, 23, 59).getTime() },
+    { id: 'after', startedAt: new Date(2026, 6, 1, 0, 0).getTime() },
+  ]);
+
+  expect(
+    await findTripIds({ fromDate: '2026-06-01', toDate: '2026-06-30' }),
+  ).toEqual(['first', 'last']);
+});
+
+it('filters by vehicle', async () => {
+  const { findTripIds, database } = await createHistoryFixture([{}, {}]);
+  const { id, vehicleId } = await insertTrip(database);
+
+  expect(await findTripIds({ vehicleId })).toEqual([id]);
+});
+
+it('lists a trip with a protected incident as protected', async () => {
+  const { history, database } = await createHistoryFixture([
+    { id: 'impact' },
+    { id: 'unprotected' },
+  ]);
+  await database
+    .insert(incidents)
+    .values([
+      buildIncident({ tripId: 'impact', source: 'impact' }),
+      buildIncident({
+        tripId: 'unprotected',
+        source: 'manual',
+        protected: false,
+      }),
+    ]);
+
+  const page = await history.readTripPage({ isProtected: true }, null);
+
+  expect(page.trips).toMatchObject([
+    { id: 'impact', hasImpact: true, hasSavedClip: false, hasProtection: true },
+  ]);
+});
+
+it('does not count the trip that is being recorded', async () => {
+  const { history } = await createHistoryFixture([
+    { state: 'recording' },
+    { state: 'interrupted' },
+    {},
+  ]);
+
+  expect(await history.countTrips({})).toBe(2);
+});
+
+it('gives December as last month in January', () => {
+  const preset = listDatePresets('2027-01-08').find(
+    ({ label }) => label === 'Last month',
+  );
+
+  expect(preset.range).toEqual({
+    fromDate: '2026-12-01',
+    toDate: '2026-12-31',
+  });
+});

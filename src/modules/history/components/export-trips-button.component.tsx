@@ -1,3 +1,0 @@
-export function ExportTripsButton(_props: Record<string, unknown>): null {
-  return null;
-}

@@ -1,0 +1,142 @@
+import {
+  and,
+  count,
+  desc,
+  eq,
+  exists,
+  getTableColumns,
+  gte,
+  lte,
+  ne,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
+
+import type { Database } from '../../../core/database/database';
+import {
+  incidents,
+  odometerEntries,
+  savedLocations,
+  trips,
+  vehicles,
+} from '../../../core/database/schema';
+import { isInList } from '../../../core/database/sql-conditions';
+import type {
+  MileageRecord,
+  PageCursor,
+  TripFilter,
+  TripPage,
+} from '../interfaces/history.interface';
+
+const PAGE_SIZE = 30;
+const SORT_COLUMNS = [trips.startDate, trips.startedAt, trips.id];
+const SEARCHED_COLUMNS = [trips.startLabel, trips.endLabel, trips.note];
+
+export interface TripCriteria extends Omit<TripFilter, 'searchText'> {
+  /** For each search term, the labels and notes that match it. A trip needs one from every list. */
+  textsPerTerm: string[][];
+}
+
+export interface HistoryRepository {
+  listSearchableTexts(): Promise<string[]>;
+  readTripPage(
+    criteria: TripCriteria,
+    cursor: PageCursor | null,
+  ): Promise<TripPage>;
+  countTrips(criteria: TripCriteria): Promise<number>;
+  /** Oldest first. */
+  listMileageRecords(criteria: TripCriteria): Promise<MileageRecord[]>;
+}
+
+export function createHistoryRepository(database: Database): HistoryRepository {
+  function hasIncident(condition: SQL): SQL {
+    return exists(
+      database
+        .select({ id: incidents.id })
+        .from(incidents)
+        .where(and(eq(incidents.tripId, trips.id), condition)),
+    );
+  }
+
+  const hasProtection = sql`(${trips.protected} or ${hasIncident(eq(incidents.protected, true))})`;
+
+  function buildCondition({
+    fromDate,
+    toDate,
+    vehicleId,
+    isProtected,
+    textsPerTerm,
+  }: TripCriteria): SQL | undefined {
+    return and(
+      notInArray(trips.state, ['recording', 'finalising']),
+      fromDate ? gte(trips.startDate, fromDate) : undefined,
+      toDate ? lte(trips.startDate, toDate) : undefined,
+      vehicleId ? eq(trips.vehicleId, vehicleId) : undefined,
+      isProtected ? hasProtection : undefined,
+      ...textsPerTerm.map(texts =>
+        or(...SEARCHED_COLUMNS.map(column => isInList(column, texts))),
+      ),
+    );
+  }
+
+  return {
+    async listSearchableTexts() {
+      const rows = await database
+        .select({ text: savedLocations.name })
+        .from(savedLocations)
+        .union(
+          database
+            .select({ text: trips.note })
+            .from(trips)
+            .where(ne(trips.note, '')),
+        );
+      return rows.map(({ text }) => text);
+    },
+
+    async readTripPage(criteria, cursor) {
+      const isAfterCursor = cursor
+        ? sql`${SORT_COLUMNS} < (${cursor.startDate}, ${cursor.startedAt}, ${cursor.id})`
+        : undefined;
+      const rows = await database
+        .select({
+          ...getTableColumns(trips),
+          hasImpact: hasIncident(eq(incidents.source, 'impact')).mapWith(
+            Boolean,
+          ),
+          hasSavedClip: hasIncident(eq(incidents.source, 'manual')).mapWith(
+            Boolean,
+          ),
+          hasProtection: hasProtection.mapWith(Boolean),
+        })
+        .from(trips)
+        .where(and(buildCondition(criteria), isAfterCursor))
+        .orderBy(...SORT_COLUMNS.map(desc))
+        .limit(PAGE_SIZE);
+      return { trips: rows, nextCursor: rows.at(PAGE_SIZE - 1) ?? null };
+    },
+
+    async countTrips(criteria) {
+      const [{ tripCount }] = await database
+        .select({ tripCount: count() })
+        .from(trips)
+        .where(buildCondition(criteria));
+      return tripCount;
+    },
+
+    listMileageRecords: criteria =>
+      database
+        .select({
+          trip: trips,
+          vehicleName: vehicles.name,
+          plate: vehicles.plate,
+          readingKm: odometerEntries.readingKm,
+        })
+        .from(trips)
+        .innerJoin(vehicles, eq(vehicles.id, trips.vehicleId))
+        .leftJoin(odometerEntries, eq(odometerEntries.tripId, trips.id))
+        .where(buildCondition(criteria))
+        .orderBy(...SORT_COLUMNS),
+  };
+}

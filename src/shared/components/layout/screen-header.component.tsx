@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,6 +16,8 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   hasBackButton?: boolean;
   actions?: readonly IconButtonProps[];
+  /** Follows `actions`, for a button that is a component of its own. */
+  accessory?: ReactNode;
 }
 
 function BackButton(): ReactElement {
@@ -35,6 +37,7 @@ export function ScreenHeader({
   subtitle,
   hasBackButton = false,
   actions = [],
+  accessory,
 }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
@@ -66,6 +69,7 @@ export function ScreenHeader({
           {actions.map(action => (
             <IconButton key={action.label} {...action} />
           ))}
+          {accessory}
         </View>
       )}
     </View>

@@ -47,6 +47,12 @@ def run_gunicorn(arguments, environment, **popen_options):
     """Yield (url, process). The port accepts connections immediately."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         descriptor = listener.fileno()
-        command = ["gunicorn", f"--bind=fd://{descriptor}", "--graceful-timeout=1", *arguments]
+        command = [
+            "gunicorn",
+            f"--bind=fd://{descriptor}",
+            "--graceful-timeout=1",
+            "--no-control-socket",
+            *arguments,
+        ]
         with run_module(command, environment, pass_fds=[descriptor], **popen_options) as process:
             yield f"http://127.0.0.1:{listener.getsockname()[1]}", process

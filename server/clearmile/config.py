@@ -11,7 +11,7 @@ from marshmallow.validate import OneOf, Range
 BYTES_PER_MB = 1_000_000
 MIN_SECRET_KEY_LENGTH = 32
 DEFAULT_DATA_DIRECTORY = Path(__file__).parent.parent / "instance"
-REDIS_TIMEOUT_S = 1
+REDIS_TIMEOUTS_S = {"socket_connect_timeout": 1, "socket_timeout": 2}
 SQLITE_BUSY_TIMEOUT_S = 30
 
 env = Env()
@@ -65,10 +65,7 @@ def load_config() -> dict[str, Any]:
         "MAIL_DEBUG": False,
         "RATELIMIT_ENABLED": env.bool("RATELIMIT_ENABLED", True),
         "RATELIMIT_STORAGE_URI": redis_url,
-        "RATELIMIT_STORAGE_OPTIONS": {
-            "socket_connect_timeout": REDIS_TIMEOUT_S,
-            "socket_timeout": REDIS_TIMEOUT_S,
-        },
+        "RATELIMIT_STORAGE_OPTIONS": dict(REDIS_TIMEOUTS_S),
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         "RATELIMIT_HEADERS_ENABLED": True,
         "CELERY": {
@@ -76,10 +73,7 @@ def load_config() -> dict[str, Any]:
             "task_default_queue": env.str("TASK_QUEUE_NAME", "clearmile"),
             # Publishing fails immediately without Redis instead of blocking the request.
             "task_publish_retry": False,
-            "broker_transport_options": {
-                "max_retries": 0,
-                "socket_connect_timeout": REDIS_TIMEOUT_S,
-            },
+            "broker_transport_options": {"max_retries": 0, **REDIS_TIMEOUTS_S},
             "broker_connection_max_retries": None,
             "task_ignore_result": True,
             "beat_schedule_filename": str(data_directory / "beat-schedule"),

@@ -11,6 +11,7 @@ from clearmile.database import db
 from clearmile.extensions import limiter, mail
 from clearmile.task_queue import AppContextTask
 from tests.accounts import create_account
+from tests.uploads import SyncClient
 
 
 class IsolatedClient(FlaskClient):
@@ -83,3 +84,13 @@ def outbox(app):
 @pytest.fixture
 def unreachable_broker(monkeypatch):
     monkeypatch.setattr(AppContextTask, "apply_async", Mock(side_effect=OperationalError))
+
+
+@pytest.fixture
+def phone(client, account):
+    return SyncClient(client, account)
+
+
+@pytest.fixture
+def other_account_phone(client, other_account):
+    return SyncClient(client, other_account)

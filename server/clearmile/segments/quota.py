@@ -1,0 +1,79 @@
+"""The account's video quota, enforced with the phone's eviction rule."""
+
+from flask import current_app
+from sqlalchemy import and_, select, update
+
+from clearmile.database import db
+from clearmile.errors import ApiError
+from clearmile.segments.files import get_segment_path
+from clearmile.segments.models import SegmentBackup, VideoSegment
+from clearmile.trips.models import Trip
+
+SPARED_NEWEST_SEGMENT_COUNT = 5
+BYTES_PER_GB = 1_000_000_000
+
+
+def set_trip_revision(segment: VideoSegment, revision: int) -> None:
+    """Include the segment's trip, and so its `remote_key`, in every phone's next pull."""
+    db.session.execute(
+        update(Trip)
+        .filter_by(owner_id=segment.owner_id, id=segment.trip_id)
+        .values(revision=revision)
+    )
+
+
+def discard_backup(segment: VideoSegment) -> None:
+    segment.backup = None
+    db.session.flush()
+    get_segment_path(segment).unlink(missing_ok=True)
+
+
+def reserve_quota(segment: VideoSegment, size_bytes: int, revision: int) -> None:
+    """Evict backups until `size_bytes` more fit in the quota, or raise without evicting any."""
+    quota_bytes = current_app.config["ACCOUNT_QUOTA_BYTES"]
+    backups = db.session.scalars(select(SegmentBackup).filter_by(owner_id=segment.owner_id)).all()
+    excess_bytes = sum(backup.size_bytes for backup in backups) + size_bytes - quota_bytes
+    if excess_bytes <= 0:
+        return
+
+    sizes_by_id = {backup.id: backup.size_bytes for backup in backups}
+    evicted_segments = []
+    for candidate in list_eviction_candidates(segment):
+        if excess_bytes > 0:
+            evicted_segments.append(candidate)
+            excess_bytes -= sizes_by_id[candidate.id]
+    if excess_bytes > 0:
+        raise ApiError(
+            409,
+            "quota_exceeded",
+            f"Your {quota_bytes / BYTES_PER_GB:g} GB of cloud backup is full of protected or newer"
+            " video. Delete or unprotect trips to back up more.",
+        )
+    for evicted_segment in evicted_segments:
+        discard_backup(evicted_segment)
+        set_trip_revision(evicted_segment, revision)
+
+
+def list_eviction_candidates(incoming_segment: VideoSegment) -> list[VideoSegment]:
+    """Return the unprotected backups outside the newest five segments, oldest first.
+
+    An unprotected `incoming_segment` displaces only older ones. Otherwise two segments that a
+    phone still has would evict each other forever.
+    """
+    owner_id = incoming_segment.owner_id
+    backed_up_ids = select(SegmentBackup.id).filter_by(owner_id=owner_id)
+    rows = db.session.execute(
+        select(VideoSegment, VideoSegment.protected | Trip.protected)
+        .join(Trip, and_(Trip.owner_id == owner_id, Trip.id == VideoSegment.trip_id))
+        .where(
+            VideoSegment.owner_id == owner_id,
+            VideoSegment.id.in_(backed_up_ids) | (VideoSegment.id == incoming_segment.id),
+        )
+        .order_by(VideoSegment.started_at, VideoSegment.id)
+    ).all()
+    candidates = [
+        segment for segment, is_protected in rows[:-SPARED_NEWEST_SEGMENT_COUNT] if not is_protected
+    ]
+    if incoming_segment in candidates:
+        return candidates[: candidates.index(incoming_segment)]
+    return candidates

@@ -1,4 +1,7 @@
 /** A longer interval between two points is a GPS gap: no speed is drawn or reported inside it. */
 export const MAX_POINT_INTERVAL_MS = 5_000;
 
-export const MAX_NOTE_LENGTH = 500;
+export const TRIP_QUERY_KEYS = {
+  detail: (tripId: string) => ['trips', tripId, 'detail'] as const,
+  overview: (tripId: string) => ['trips', tripId, 'overview'] as const,
+};

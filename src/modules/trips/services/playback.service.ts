@@ -63,6 +63,13 @@ export function createPlayback(
     return segment !== null && isSegmentAvailable(segment);
   }
 
+  /** Returns the segment whose player drives the playhead. Other player events are stale. */
+  function findPlayingSegment(): TimelineSegment | null {
+    const isDriving =
+      isPlaying.getValue() && loader.isFileLoaded() && playheadMs.getValue() < (shownSegment?.endMs ?? 0);
+    return isDriving ? shownSegment : null;
+  }
+
   function syncVideo(): void {
     const timestampMs = playheadMs.getValue();
     shownSegment = findSegmentAt(timeline, timestampMs);
@@ -138,13 +145,15 @@ export function createPlayback(
       onLoad: loader.handleLoad,
       onError: loader.handleError,
       onProgress(positionMs) {
-        if (shownSegment && isPlaying.getValue() && loader.isFileLoaded()) {
-          movePlayhead(Math.min(shownSegment.startMs + positionMs, shownSegment.endMs - 1));
+        const segment = findPlayingSegment();
+        if (segment) {
+          movePlayhead(Math.min(segment.startMs + positionMs, segment.endMs - 1));
         }
       },
       onEnd() {
-        if (shownSegment && isPlaying.getValue() && loader.isFileLoaded()) {
-          continueFrom(shownSegment.endMs);
+        const segment = findPlayingSegment();
+        if (segment) {
+          continueFrom(segment.endMs);
         }
       },
     },

@@ -4,6 +4,7 @@ import { createTripScorer, type RoutePoint } from '../../scoring';
 import type { RemoteTripSource } from '../interfaces/remote-trip-source.interface';
 import type { TimeRange } from '../interfaces/timeline.interface';
 import type { TrackRepository } from '../repositories/track.repository';
+import { DownloadError } from '../utils/download-error.util';
 import { isInRange } from '../utils/timeline.util';
 import { createTrackOverviewBuilder } from '../utils/track-overview.util';
 
@@ -25,6 +26,14 @@ export function createTrackService(
 ): TrackService {
   const pendingOverviews = new Map<string, Promise<TrackOverview>>();
 
+  async function downloadFixes(tripId: string): Promise<Fix[]> {
+    try {
+      return await remoteTripSource.fetchTrackPoints(tripId);
+    } catch (error) {
+      throw new DownloadError('track', tripId, error);
+    }
+  }
+
   async function findOrBuildOverview(trip: TrackOwner): Promise<TrackOverview> {
     const storedOverview = await trackRepository.findOverview(trip.id);
     if (storedOverview) {
@@ -33,7 +42,7 @@ export function createTrackService(
     const storedFixes = await trackRepository.listFixes(trip.id);
     const downloadedFixes =
       storedFixes.length === 0
-        ? await remoteTripSource.fetchTrackPoints(trip.id)
+        ? await downloadFixes(trip.id)
         : [];
 
     const builder = createTrackOverviewBuilder();

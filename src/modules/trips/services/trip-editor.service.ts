@@ -1,5 +1,3 @@
-import { Mutex } from 'es-toolkit/promise';
-
 import {
   type Database,
   executeBatch,
@@ -7,23 +5,27 @@ import {
 } from '../../../core/database/database';
 import { getTripDirectory } from '../../../core/files/directories';
 import type { Adapters } from '../../../core/interfaces/adapters.interface';
+import { createSerialQueue } from '../../../core/state/serial-queue';
 import { calculateScore } from '../../scoring';
 import type { VehicleServices } from '../../vehicles/vehicles.services';
-import { MAX_NOTE_LENGTH } from '../constants/trip.constant';
 import type { TripDetail } from '../interfaces/trip.interface';
+import type { NoteDraftRepository } from '../repositories/note-draft.repository';
 import type { TripRepository } from '../repositories/trip.repository';
 import { isSegmentProtectedByIncidents } from '../utils/incident-window.util';
+import { countNoteCharacters, MAX_NOTE_LENGTH } from '../utils/note.util';
 
 interface TripEditorDependencies {
   adapters: Pick<Adapters, 'crashReporter' | 'fileSystem'>;
   accountDirectory: string;
   database: Database;
+  noteDrafts: NoteDraftRepository;
   tripRepository: TripRepository;
   vehicles: Pick<VehicleServices, 'odometer'>;
 }
 
 /** Each method rejects if the trip does not exist or is still being recorded. */
 export interface TripEditor {
+  /** Also deletes the note's draft, unless the driver has typed more since. */
   saveNote(tripId: string, note: string): Promise<void>;
   setTripProtected(tripId: string, isProtected: boolean): Promise<void>;
   setIncidentProtected(
@@ -47,10 +49,11 @@ export function createTripEditor({
   adapters,
   accountDirectory,
   database,
+  noteDrafts,
   tripRepository,
   vehicles,
 }: TripEditorDependencies): TripEditor {
-  const editMutex = new Mutex();
+  const runSerially = createSerialQueue();
 
   async function getFinishedTrip(tripId: string): Promise<FinishedTripDetail> {
     const detail = await tripRepository.getTripDetail(tripId);
@@ -62,31 +65,29 @@ export function createTripEditor({
   }
 
   /** Edits derive values from the stored trip, so they run one at a time, each as one batch. */
-  async function editTrip(
+  function editTrip(
     tripId: string,
     buildStatements: (
       detail: FinishedTripDetail,
     ) => WriteStatement[] | Promise<WriteStatement[]>,
   ): Promise<void> {
-    await editMutex.acquire();
-    try {
+    return runSerially(async () => {
       const detail = await getFinishedTrip(tripId);
       await executeBatch(database, await buildStatements(detail));
-    } finally {
-      editMutex.release();
-    }
+    });
   }
 
   return {
     async saveNote(tripId, note) {
-      if (note.length > MAX_NOTE_LENGTH) {
-        throw new RangeError(
-          `note has ${note.length} characters, expected at most ${MAX_NOTE_LENGTH}`,
-        );
+      if (countNoteCharacters(note) > MAX_NOTE_LENGTH) {
+        throw new RangeError(`note exceeds ${MAX_NOTE_LENGTH} characters`);
       }
       await editTrip(tripId, () => [
-        tripRepository.buildTripUpdate(tripId, { note }),
+        tripRepository.buildTripUpdate(tripId, { note: note.trim() }),
       ]);
+      if (noteDrafts.findDraft(tripId) === note) {
+        noteDrafts.deleteDraft(tripId);
+      }
     },
 
     setTripProtected: (tripId, isProtected) =>
@@ -147,6 +148,7 @@ export function createTripEditor({
       await getFinishedTrip(tripId);
       // The row goes first: the next launch removes a directory that has no trip.
       await tripRepository.deleteTrip(tripId);
+      noteDrafts.deleteDraft(tripId);
       await adapters.fileSystem
         .deletePath(getTripDirectory(accountDirectory, tripId))
         .catch(adapters.crashReporter.reportError);

@@ -1,10 +1,11 @@
-import type { Trip, VideoSegment } from '../../../core/database/schema';
+import type { VideoSegment } from '../../../core/database/schema';
 import type {
   SegmentLocation,
   Timeline,
   TimelineSegment,
   TimeRange,
 } from '../interfaces/timeline.interface';
+import type { TripDetail } from '../interfaces/trip.interface';
 import { getSegmentEndMs } from './incident-window.util';
 
 /** The camera takes up to this long to start or to change files. Review does not call that a gap. */
@@ -27,15 +28,11 @@ export function isSegmentAvailable({ location }: TimelineSegment): boolean {
 }
 
 /**
- * Puts each of the chronological `segments` at its own start time, so that a missing one never
- * shifts the others. The timeline extends beyond the trip's end to hold all segments and `markers`.
+ * Puts each segment at its own start time, so that a missing one never shifts the others. The
+ * timeline extends beyond the trip's last movement to hold every segment and incident.
  */
-export function buildTimeline(
-  trip: Pick<Trip, 'startedAt' | 'endedAt'>,
-  segments: readonly VideoSegment[],
-  markers: readonly { timestampMs: number }[],
-): Timeline {
-  const tripEndMs = Math.max(trip.endedAt ?? trip.startedAt, ...markers.map(marker => marker.timestampMs));
+export function buildTimeline({ trip, segments, incidents }: Pick<TripDetail, 'trip' | 'segments' | 'incidents'>): Timeline {
+  const tripEndMs = Math.max(trip.endedAt ?? trip.startedAt, ...incidents.map(({ timestampMs }) => timestampMs));
 
   const timelineSegments = segments.map((segment, index) => {
     const nextStartMs = segments[index + 1]?.startedAt ?? Infinity;

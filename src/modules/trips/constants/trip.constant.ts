@@ -5,3 +5,6 @@ export const TRIP_QUERY_KEYS = {
   detail: (tripId: string) => ['trips', tripId, 'detail'] as const,
   overview: (tripId: string) => ['trips', tripId, 'overview'] as const,
 };
+
+/** One press of a skip button, or one screen-reader step of the timeline. */
+export const SEEK_STEP_MS = 10_000;

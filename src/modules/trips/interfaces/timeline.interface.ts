@@ -7,7 +7,8 @@ export interface TimeRange {
 }
 
 /** Where the nearest copy of a segment's file is. */
-export type SegmentLocation = 'this_phone' | 'backup' | 'other_phone' | 'deleted';
+export type SegmentLocation =
+  'this_phone' | 'backup' | 'other_phone' | 'deleted';
 
 export interface TimelineSegment extends TimeRange {
   segment: VideoSegment;

@@ -7,7 +7,9 @@ export interface NoteDraftRepository {
   deleteDraft(tripId: string): void;
 }
 
-export function createNoteDraftRepository(storage: KeyValueStorage): NoteDraftRepository {
+export function createNoteDraftRepository(
+  storage: KeyValueStorage,
+): NoteDraftRepository {
   const getKey = (tripId: string): string => `trip-note-draft:${tripId}`;
   return {
     findDraft: tripId => storage.getItem(getKey(tripId)),

@@ -2,8 +2,14 @@ import { throttle } from 'es-toolkit/function';
 import { clamp } from 'es-toolkit/math';
 
 import type { VideoPlayerProps } from '../../../core/interfaces/video-player.interface';
-import { createObservable, type ReadonlyObservable } from '../../../core/state/observable';
-import type { Timeline, TimelineSegment } from '../interfaces/timeline.interface';
+import {
+  createObservable,
+  type ReadonlyObservable,
+} from '../../../core/state/observable';
+import type {
+  Timeline,
+  TimelineSegment,
+} from '../interfaces/timeline.interface';
 import { findSegmentAt, isSegmentAvailable } from '../utils/timeline.util';
 import {
   createSegmentLoader,
@@ -25,8 +31,12 @@ export interface Playback {
   playheadMs: ReadonlyObservable<number>;
   isPlaying: ReadonlyObservable<boolean>;
   video: ReadonlyObservable<VideoState>;
+  isFileLoaded: ReadonlyObservable<boolean>;
   /** The props that connect the one mounted `VideoPlayer`. */
-  playerProps: Pick<VideoPlayerProps, 'ref' | 'onLoad' | 'onProgress' | 'onEnd' | 'onError'>;
+  playerProps: Pick<
+    VideoPlayerProps,
+    'ref' | 'onLoad' | 'onProgress' | 'onEnd' | 'onError'
+  >;
   setTimeline(timeline: Timeline): void;
   play(): void;
   pause(): void;
@@ -55,7 +65,9 @@ export function createPlayback(
   let shouldResumeAfterScrub = false;
 
   function movePlayhead(timestampMs: number): void {
-    playheadMs.setValue(clamp(Math.round(timestampMs), timeline.startMs, timeline.endMs));
+    playheadMs.setValue(
+      clamp(Math.round(timestampMs), timeline.startMs, timeline.endMs),
+    );
   }
 
   function hasVideoAt(timestampMs: number): boolean {
@@ -66,7 +78,9 @@ export function createPlayback(
   /** Returns the segment whose player drives the playhead. Other player events are stale. */
   function findPlayingSegment(): TimelineSegment | null {
     const isDriving =
-      isPlaying.getValue() && loader.isFileLoaded() && playheadMs.getValue() < (shownSegment?.endMs ?? 0);
+      isPlaying.getValue() &&
+      loader.isFileLoaded.getValue() &&
+      playheadMs.getValue() < (shownSegment?.endMs ?? 0);
     return isDriving ? shownSegment : null;
   }
 
@@ -74,7 +88,8 @@ export function createPlayback(
     const timestampMs = playheadMs.getValue();
     shownSegment = findSegmentAt(timeline, timestampMs);
     const positionMs = shownSegment
-      ? Math.min(timestampMs, shownSegment.endMs - LAST_FRAME_MARGIN_MS) - shownSegment.startMs
+      ? Math.min(timestampMs, shownSegment.endMs - LAST_FRAME_MARGIN_MS) -
+        shownSegment.startMs
       : 0;
     loader.showSegment(shownSegment, Math.max(0, positionMs));
   }
@@ -108,8 +123,10 @@ export function createPlayback(
   /** Retries a backup that failed, skips a damaged file, and starts over at the end. */
   function play(): void {
     const video = loader.video.getValue();
-    const isDamaged = video.status === 'unavailable' && video.reason === 'damaged';
-    const resumeMs = isDamaged && shownSegment ? shownSegment.endMs : playheadMs.getValue();
+    const isDamaged =
+      video.status === 'unavailable' && video.reason === 'damaged';
+    const resumeMs =
+      isDamaged && shownSegment ? shownSegment.endMs : playheadMs.getValue();
     playFrom(resumeMs < timeline.endMs ? resumeMs : timeline.startMs);
   }
 
@@ -131,7 +148,11 @@ export function createPlayback(
 
   // A file that fails stops playback, so that the driver sees why.
   loader.video.subscribe(({ status }) => {
-    if (status === 'unavailable' && shownSegment && isSegmentAvailable(shownSegment)) {
+    if (
+      status === 'unavailable' &&
+      shownSegment &&
+      isSegmentAvailable(shownSegment)
+    ) {
       pause();
     }
   });
@@ -140,6 +161,7 @@ export function createPlayback(
     playheadMs,
     isPlaying,
     video: loader.video,
+    isFileLoaded: loader.isFileLoaded,
     playerProps: {
       ref: loader.attachPlayer,
       onLoad: loader.handleLoad,
@@ -147,7 +169,9 @@ export function createPlayback(
       onProgress(positionMs) {
         const segment = findPlayingSegment();
         if (segment) {
-          movePlayhead(Math.min(segment.startMs + positionMs, segment.endMs - 1));
+          movePlayhead(
+            Math.min(segment.startMs + positionMs, segment.endMs - 1),
+          );
         }
       },
       onEnd() {
@@ -162,7 +186,12 @@ export function createPlayback(
     seekTo,
     setTimeline(newTimeline) {
       timeline = newTimeline;
-      if (!isSameFile(shownSegment, findSegmentAt(timeline, playheadMs.getValue()))) {
+      if (
+        !isSameFile(
+          shownSegment,
+          findSegmentAt(timeline, playheadMs.getValue()),
+        )
+      ) {
         seekTo(playheadMs.getValue());
       }
     },

@@ -1,6 +1,9 @@
 import type { RouteVertex } from '../../../core/database/schema';
 import type { Unsubscribe } from '../../../core/interfaces/subscription.interface';
-import { createObservable, type ReadonlyObservable } from '../../../core/state/observable';
+import {
+  createObservable,
+  type ReadonlyObservable,
+} from '../../../core/state/observable';
 import type { LatLng } from '../../../shared/utils/geo.util';
 import type { RoutePoint } from '../../scoring';
 import { MAX_POINT_INTERVAL_MS } from '../constants/trip.constant';
@@ -59,7 +62,9 @@ export function createPlayheadSampler({
     if (page?.index === pageIndex) {
       const nearestPoint = findNearestPoint(page.points, timestampMs);
       speedKmh.setValue(nearestPoint?.speedKmh ?? null);
-      position.setValue(interpolateRoute(nearestPoint ? page.points : route, timestampMs));
+      position.setValue(
+        interpolateRoute(nearestPoint ? page.points : route, timestampMs),
+      );
     } else if (!isLoadingPage) {
       loadPage(pageIndex);
     }

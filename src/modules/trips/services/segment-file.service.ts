@@ -5,7 +5,10 @@ import type { HashedFile } from '../interfaces/evidence.interface';
 import type { RemoteTripSource } from '../interfaces/remote-trip-source.interface';
 import type { TimelineSegment } from '../interfaces/timeline.interface';
 import { DownloadError } from '../utils/download-error.util';
-import { formatExportFileName, getVideoExtension } from '../utils/export/export-format.util';
+import {
+  formatExportFileName,
+  getVideoExtension,
+} from '../utils/export/export-format.util';
 
 export interface SegmentFileDependencies {
   adapters: Pick<Adapters, 'fileSystem' | 'fileTransfer' | 'network'>;
@@ -15,16 +18,30 @@ export interface SegmentFileDependencies {
 interface SegmentFileService {
   hashFile(file: SharedFile): Promise<HashedFile>;
   /** Resolves to null if this phone does not have the file. */
-  findLocalFile(trip: Trip, segment: TimelineSegment): Promise<HashedFile | null>;
+  findLocalFile(
+    trip: Trip,
+    segment: TimelineSegment,
+  ): Promise<HashedFile | null>;
   /**
    * Returns the local file, or else downloads the backup into `directory`. Resolves to null if
    * there is neither, and rejects with a `DownloadError` if the backup does not arrive intact.
    */
-  findOrDownloadFile(trip: Trip, segment: TimelineSegment, directory: string): Promise<HashedFile | null>;
+  findOrDownloadFile(
+    trip: Trip,
+    segment: TimelineSegment,
+    directory: string,
+  ): Promise<HashedFile | null>;
 }
 
-function formatSegmentFileName(trip: Trip, { ordinal, segment }: TimelineSegment): string {
-  return formatExportFileName(trip, segment.startedAt, `clip-${ordinal}.${getVideoExtension(segment)}`);
+function formatSegmentFileName(
+  trip: Trip,
+  { ordinal, segment }: TimelineSegment,
+): string {
+  return formatExportFileName(
+    trip,
+    segment.startedAt,
+    `clip-${ordinal}.${getVideoExtension(segment)}`,
+  );
 }
 
 export function createSegmentFileService({
@@ -39,15 +56,25 @@ export function createSegmentFileService({
     };
   }
 
-  async function findLocalFile(trip: Trip, target: TimelineSegment): Promise<HashedFile | null> {
+  async function findLocalFile(
+    trip: Trip,
+    target: TimelineSegment,
+  ): Promise<HashedFile | null> {
     const { localUri: path, mediaType } = target.segment;
     if (path === null || (await fileSystem.getFileSize(path)) === null) {
       return null;
     }
-    return hashFile({ path, mediaType, fileName: formatSegmentFileName(trip, target) });
+    return hashFile({
+      path,
+      mediaType,
+      fileName: formatSegmentFileName(trip, target),
+    });
   }
 
-  async function downloadSegment(segmentId: string, path: string): Promise<void> {
+  async function downloadSegment(
+    segmentId: string,
+    path: string,
+  ): Promise<void> {
     if (network.connectionType.getValue() === 'offline') {
       throw new Error('connectionType is offline');
     }
@@ -58,7 +85,11 @@ export function createSegmentFileService({
     }
   }
 
-  async function downloadFile(trip: Trip, target: TimelineSegment, directory: string): Promise<HashedFile> {
+  async function downloadFile(
+    trip: Trip,
+    target: TimelineSegment,
+    directory: string,
+  ): Promise<HashedFile> {
     const { id, mediaType, sha256 } = target.segment;
     const fileName = formatSegmentFileName(trip, target);
     const path = `${directory}/${fileName}`;

@@ -4,7 +4,10 @@ import type {
   VideoPlayerProps,
   VideoSource,
 } from '../../../core/interfaces/video-player.interface';
-import { createObservable, type ReadonlyObservable } from '../../../core/state/observable';
+import {
+  createObservable,
+  type ReadonlyObservable,
+} from '../../../core/state/observable';
 import type { RemoteTripSource } from '../interfaces/remote-trip-source.interface';
 import type { TimelineSegment } from '../interfaces/timeline.interface';
 
@@ -33,21 +36,28 @@ interface SegmentLoader {
   /** Makes the next `showSegment` load its file again. */
   discardSegment(): void;
   /** False from a change of file until `handleLoad`, while the player reports on the old one. */
-  isFileLoaded(): boolean;
+  isFileLoaded: ReadonlyObservable<boolean>;
   attachPlayer(player: VideoPlayerHandle | null): void;
   handleLoad(): void;
   handleError(): void;
 }
 
 /** Keeps the video player on the requested segment and position. */
-export function createSegmentLoader({ network, remoteTripSource }: SegmentLoaderDependencies): SegmentLoader {
-  const video = createObservable<VideoState>({ status: 'unavailable', reason: 'gap' });
-  let request: { target: TimelineSegment | null; positionMs: number } | null = null;
+export function createSegmentLoader({
+  network,
+  remoteTripSource,
+}: SegmentLoaderDependencies): SegmentLoader {
+  const video = createObservable<VideoState>({
+    status: 'unavailable',
+    reason: 'gap',
+  });
+  const isFileLoaded = createObservable(false);
+  let request: { target: TimelineSegment | null; positionMs: number } | null =
+    null;
   let player: VideoPlayerHandle | null = null;
-  let isLoaded = false;
 
   function setUnavailable(reason: NoVideoReason): void {
-    isLoaded = false;
+    isFileLoaded.setValue(false);
     video.setValue({ status: 'unavailable', reason });
   }
 
@@ -59,7 +69,9 @@ export function createSegmentLoader({ network, remoteTripSource }: SegmentLoader
   async function loadBackup({ segment }: TimelineSegment): Promise<void> {
     const ownRequest = request;
     video.setValue({ status: 'authorizing' });
-    const target = await remoteTripSource.getSegmentRequest(segment.id).catch(() => null);
+    const target = await remoteTripSource
+      .getSegmentRequest(segment.id)
+      .catch(() => null);
     if (request !== ownRequest) {
       return;
     }
@@ -71,13 +83,19 @@ export function createSegmentLoader({ network, remoteTripSource }: SegmentLoader
   }
 
   function loadSegment(target: TimelineSegment | null): void {
-    isLoaded = false;
+    isFileLoaded.setValue(false);
     if (target === null) {
       setUnavailable('gap');
-    } else if (target.location === 'deleted' || target.location === 'other_phone') {
+    } else if (
+      target.location === 'deleted' ||
+      target.location === 'other_phone'
+    ) {
       setUnavailable(target.location);
     } else if (target.segment.localUri !== null) {
-      setSource({ path: target.segment.localUri, mediaType: target.segment.mediaType });
+      setSource({
+        path: target.segment.localUri,
+        mediaType: target.segment.mediaType,
+      });
     } else if (network.connectionType.getValue() === 'offline') {
       setUnavailable('offline');
     } else {
@@ -94,33 +112,39 @@ export function createSegmentLoader({ network, remoteTripSource }: SegmentLoader
         return;
       }
       request.positionMs = positionMs;
-      if (isLoaded) {
+      if (isFileLoaded.getValue()) {
         player?.seekTo(positionMs);
       }
     },
     discardSegment() {
       request = null;
     },
-    isFileLoaded: () => isLoaded,
+    isFileLoaded,
     attachPlayer(handle) {
       player = handle;
     },
     handleLoad() {
       const state = video.getValue();
       if (request && state.status === 'ready') {
-        isLoaded = true;
+        isFileLoaded.setValue(true);
         if (request.positionMs !== state.source.startPositionMs) {
           player?.seekTo(request.positionMs);
         }
       }
     },
     handleError() {
-      const isIntactBackup = request?.target?.location === 'backup' && !request.target.isDamaged;
+      const isIntactBackup =
+        request?.target?.location === 'backup' && !request.target.isDamaged;
       setUnavailable(isIntactBackup ? 'backup_unreachable' : 'damaged');
     },
   };
 }
 
-export function isSameFile(left: TimelineSegment | null, right: TimelineSegment | null): boolean {
-  return left?.segment.id === right?.segment.id && left?.location === right?.location;
+export function isSameFile(
+  left: TimelineSegment | null,
+  right: TimelineSegment | null,
+): boolean {
+  return (
+    left?.segment.id === right?.segment.id && left?.location === right?.location
+  );
 }

@@ -41,9 +41,7 @@ export function createTrackService(
     }
     const storedFixes = await trackRepository.listFixes(trip.id);
     const downloadedFixes =
-      storedFixes.length === 0
-        ? await downloadFixes(trip.id)
-        : [];
+      storedFixes.length === 0 ? await downloadFixes(trip.id) : [];
 
     const builder = createTrackOverviewBuilder();
     filterFixes(trip, storedFixes.concat(downloadedFixes)).forEach(
@@ -72,7 +70,9 @@ export function createTrackService(
         startMs: range.startMs - FILTER_MARGIN_MS,
         endMs: range.endMs + FILTER_MARGIN_MS,
       });
-      return filterFixes(trip, fixes).filter(({ timestampMs }) => isInRange(timestampMs, range));
+      return filterFixes(trip, fixes).filter(({ timestampMs }) =>
+        isInRange(timestampMs, range),
+      );
     },
   };
 }

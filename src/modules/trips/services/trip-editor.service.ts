@@ -15,7 +15,7 @@ import { isSegmentProtectedByIncidents } from '../utils/incident-window.util';
 import { countNoteCharacters, MAX_NOTE_LENGTH } from '../utils/note.util';
 
 interface TripEditorDependencies {
-  adapters: Pick<Adapters, 'crashReporter' | 'fileSystem'>;
+  adapters: Pick<Adapters, 'fileSystem'>;
   accountDirectory: string;
   database: Database;
   noteDrafts: NoteDraftRepository;
@@ -146,12 +146,12 @@ export function createTripEditor({
 
     async deleteTrip(tripId) {
       await getFinishedTrip(tripId);
-      // The row goes first: the next launch removes a directory that has no trip.
+      // The files go first: the next launch repairs a row without a file, but keeps a file without a row.
+      await adapters.fileSystem.deletePath(
+        getTripDirectory(accountDirectory, tripId),
+      );
       await tripRepository.deleteTrip(tripId);
       noteDrafts.deleteDraft(tripId);
-      await adapters.fileSystem
-        .deletePath(getTripDirectory(accountDirectory, tripId))
-        .catch(adapters.crashReporter.reportError);
     },
   };
 }

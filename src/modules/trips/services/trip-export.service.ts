@@ -9,11 +9,21 @@ import type { TripDetail } from '../interfaces/trip.interface';
 import { renderEvidenceSummary } from '../utils/export/evidence-summary.util';
 import { formatExportFileName } from '../utils/export/export-format.util';
 import { renderGpx } from '../utils/export/gpx.util';
-import { getIncidentWindow, isSegmentInIncidentWindow } from '../utils/incident-window.util';
+import {
+  getIncidentWindow,
+  isSegmentInIncidentWindow,
+} from '../utils/incident-window.util';
 import { listMoments } from '../utils/moment.util';
 import { buildTimeline, isInRange } from '../utils/timeline.util';
-import { createFileSharing, type FileSharing, type StagingDirectory } from './file-sharing.service';
-import { createSegmentFileService, type SegmentFileDependencies } from './segment-file.service';
+import {
+  createFileSharing,
+  type FileSharing,
+  type StagingDirectory,
+} from './file-sharing.service';
+import {
+  createSegmentFileService,
+  type SegmentFileDependencies,
+} from './segment-file.service';
 import type { TrackService } from './track.service';
 
 interface TripExportDependencies extends SegmentFileDependencies {
@@ -36,10 +46,16 @@ export interface TripExports extends Pick<FileSharing, 'shareTextFile'> {
   shareEvidence(detail: TripDetail, options: EvidenceOptions): Promise<void>;
 }
 
-export function createTripExports(dependencies: TripExportDependencies): TripExports {
+export function createTripExports(
+  dependencies: TripExportDependencies,
+): TripExports {
   const { accountDirectory, adapters, tracks } = dependencies;
-  const { shareFiles, shareTextFile } = createFileSharing(adapters, accountDirectory);
-  const { findLocalFile, findOrDownloadFile, hashFile } = createSegmentFileService(dependencies);
+  const { shareFiles, shareTextFile } = createFileSharing(
+    adapters,
+    accountDirectory,
+  );
+  const { findLocalFile, findOrDownloadFile, hashFile } =
+    createSegmentFileService(dependencies);
 
   async function writeRouteFile(
     directory: StagingDirectory,
@@ -65,7 +81,8 @@ export function createTripExports(dependencies: TripExportDependencies): TripExp
     const { trip, vehicle } = detail;
     const timeline = buildTimeline(detail);
     const incidentWindow = getIncidentWindow(moment.timestampMs);
-    const isInWindow = ({ timestampMs }: { timestampMs: number }): boolean => isInRange(timestampMs, incidentWindow);
+    const isInWindow = ({ timestampMs }: { timestampMs: number }): boolean =>
+      isInRange(timestampMs, incidentWindow);
     const route = await writeRouteFile(directory, detail, formatter);
 
     // One at a time: after a failure no download may still be writing into the deleted directory.
@@ -100,7 +117,11 @@ export function createTripExports(dependencies: TripExportDependencies): TripExp
         formatter,
       }),
     });
-    return [summaryFile, ...segments.flatMap(({ file }) => file ?? []), route.file];
+    return [
+      summaryFile,
+      ...segments.flatMap(({ file }) => file ?? []),
+      route.file,
+    ];
   }
 
   return {
@@ -119,6 +140,8 @@ export function createTripExports(dependencies: TripExportDependencies): TripExp
         return [file];
       }),
     shareEvidence: (detail, options) =>
-      shareFiles('Dashcam evidence', directory => prepareEvidence(directory, detail, options)),
+      shareFiles('Dashcam evidence', directory =>
+        prepareEvidence(directory, detail, options),
+      ),
   };
 }

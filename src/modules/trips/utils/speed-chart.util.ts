@@ -9,7 +9,7 @@ import type { TimeRange } from '../interfaces/timeline.interface';
 /** In km/h or mph. A multiple of it has a round half for the middle tick. */
 const AXIS_STEP = 20;
 
-export interface SpeedChart {
+export interface SpeedChartLayout {
   linePath: string;
   areaPath: string;
   /** The top of the axis, in the driver's speed unit. */
@@ -25,14 +25,22 @@ export function buildSpeedChart(
   { startMs, endMs }: TimeRange,
   { width, height }: Size,
   formatter: UnitFormatter,
-): SpeedChart {
-  const visibleSamples = samples.filter(({ timestampMs }) => timestampMs >= startMs && timestampMs <= endMs);
-  const maxSpeed = formatter.convertFromKm(Math.max(1, ...visibleSamples.map(({ speedKmh }) => speedKmh ?? 0)));
+): SpeedChartLayout {
+  const visibleSamples = samples.filter(
+    ({ timestampMs }) => timestampMs >= startMs && timestampMs <= endMs,
+  );
+  const maxSpeed = formatter.convertFromKm(
+    Math.max(1, ...visibleSamples.map(({ speedKmh }) => speedKmh ?? 0)),
+  );
   const axisMax = Math.ceil(maxSpeed / AXIS_STEP) * AXIS_STEP;
 
   const timeScale = scaleLinear([startMs, endMs], [0, width]).clamp(true);
-  const speedScale = scaleLinear([0, formatter.convertToKm(axisMax)], [height, 0]);
-  const getSampleY = ({ speedKmh }: SpeedSample): number => speedScale(speedKmh ?? 0);
+  const speedScale = scaleLinear(
+    [0, formatter.convertToKm(axisMax)],
+    [height, 0],
+  );
+  const getSampleY = ({ speedKmh }: SpeedSample): number =>
+    speedScale(speedKmh ?? 0);
   const buildArea = area<SpeedSample>()
     .defined(({ speedKmh }) => speedKmh !== null)
     .x(({ timestampMs }) => timeScale(timestampMs))
@@ -47,6 +55,9 @@ export function buildSpeedChart(
     getLineY:
       visibleSamples.length < 2
         ? () => height
-        : scaleLinear(visibleSamples.map(({ timestampMs }) => timestampMs), visibleSamples.map(getSampleY)).clamp(true),
+        : scaleLinear(
+            visibleSamples.map(({ timestampMs }) => timestampMs),
+            visibleSamples.map(getSampleY),
+          ).clamp(true),
   };
 }

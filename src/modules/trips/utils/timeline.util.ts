@@ -12,7 +12,10 @@ import { getSegmentEndMs } from './incident-window.util';
 export const SEGMENT_JOIN_TOLERANCE_MS = 2_000;
 const MIN_RANGE_DURATION_MS = 1_000;
 
-function getSegmentLocation({ localUri, state }: VideoSegment): SegmentLocation {
+function getSegmentLocation({
+  localUri,
+  state,
+}: VideoSegment): SegmentLocation {
   if (localUri !== null) {
     return 'this_phone';
   }
@@ -31,13 +34,22 @@ export function isSegmentAvailable({ location }: TimelineSegment): boolean {
  * Puts each segment at its own start time, so that a missing one never shifts the others. The
  * timeline extends beyond the trip's last movement to hold every segment and incident.
  */
-export function buildTimeline({ trip, segments, incidents }: Pick<TripDetail, 'trip' | 'segments' | 'incidents'>): Timeline {
-  const tripEndMs = Math.max(trip.endedAt ?? trip.startedAt, ...incidents.map(({ timestampMs }) => timestampMs));
+export function buildTimeline({
+  trip,
+  segments,
+  incidents,
+}: Pick<TripDetail, 'trip' | 'segments' | 'incidents'>): Timeline {
+  const tripEndMs = Math.max(
+    trip.endedAt ?? trip.startedAt,
+    ...incidents.map(({ timestampMs }) => timestampMs),
+  );
 
   const timelineSegments = segments.map((segment, index) => {
     const nextStartMs = segments[index + 1]?.startedAt ?? Infinity;
     const assumedEndLimitMs =
-      segment.durationMs > 0 ? Infinity : Math.max(tripEndMs, segment.startedAt + MIN_RANGE_DURATION_MS);
+      segment.durationMs > 0
+        ? Infinity
+        : Math.max(tripEndMs, segment.startedAt + MIN_RANGE_DURATION_MS);
     return {
       segment,
       ordinal: index + 1,
@@ -58,7 +70,10 @@ export function buildTimeline({ trip, segments, incidents }: Pick<TripDetail, 't
 }
 
 /** Returns the segment that shows `timestampMs`, or null in a gap. */
-export function findSegmentAt({ segments }: Timeline, timestampMs: number): TimelineSegment | null {
+export function findSegmentAt(
+  { segments }: Timeline,
+  timestampMs: number,
+): TimelineSegment | null {
   const upcoming = segments.find(({ endMs }) => endMs > timestampMs);
   const candidate = upcoming ?? segments[segments.length - 1];
   return candidate &&
@@ -68,13 +83,37 @@ export function findSegmentAt({ segments }: Timeline, timestampMs: number): Time
     : null;
 }
 
-export function isInRange(timestampMs: number, { startMs, endMs }: TimeRange): boolean {
+/** Returns the segment before or after the one at `timestampMs`, or around the gap there. */
+export function findAdjacentSegment(
+  timeline: Timeline,
+  timestampMs: number,
+  direction: 'previous' | 'next',
+): TimelineSegment | null {
+  const referenceMs =
+    findSegmentAt(timeline, timestampMs)?.startMs ?? timestampMs;
+  const segment =
+    direction === 'next'
+      ? timeline.segments.find(({ startMs }) => startMs > referenceMs)
+      : timeline.segments.filter(({ startMs }) => startMs < referenceMs).pop();
+  return segment ?? null;
+}
+
+export function isInRange(
+  timestampMs: number,
+  { startMs, endMs }: TimeRange,
+): boolean {
   return timestampMs >= startMs && timestampMs < endMs;
 }
 
 /** Returns the parts of `range` outside the chronological `coveredRanges`. */
-export function findUncoveredRanges(range: TimeRange, coveredRanges: readonly TimeRange[]): TimeRange[] {
-  const startTimes = [range.startMs, ...coveredRanges.map(({ endMs }) => endMs)];
+export function findUncoveredRanges(
+  range: TimeRange,
+  coveredRanges: readonly TimeRange[],
+): TimeRange[] {
+  const startTimes = [
+    range.startMs,
+    ...coveredRanges.map(({ endMs }) => endMs),
+  ];
   return startTimes
     .map((startMs, index) => ({
       startMs: Math.max(startMs, range.startMs),

@@ -7,14 +7,23 @@ import type { RoutePoint } from '../../scoring';
 import { MAX_POINT_INTERVAL_MS } from '../constants/trip.constant';
 
 /** Returns the point closest in time to `timestampMs`, or null in a GPS gap. */
-export function findNearestPoint(points: readonly RoutePoint[], timestampMs: number): RoutePoint | null {
-  const getOffsetMs = (point: RoutePoint): number => Math.abs(point.timestampMs - timestampMs);
+export function findNearestPoint(
+  points: readonly RoutePoint[],
+  timestampMs: number,
+): RoutePoint | null {
+  const getOffsetMs = (point: RoutePoint): number =>
+    Math.abs(point.timestampMs - timestampMs);
   const nearest = minBy(points, getOffsetMs);
-  return nearest && getOffsetMs(nearest) <= MAX_POINT_INTERVAL_MS / 2 ? nearest : null;
+  return nearest && getOffsetMs(nearest) <= MAX_POINT_INTERVAL_MS / 2
+    ? nearest
+    : null;
 }
 
 /** Returns the position on `route` at `timestampMs`, clamped to its ends. Null if it is empty. */
-export function interpolateRoute(route: readonly RouteVertex[], timestampMs: number): LatLng | null {
+export function interpolateRoute(
+  route: readonly RouteVertex[],
+  timestampMs: number,
+): LatLng | null {
   const nextIndex = route.findIndex(vertex => vertex.timestampMs > timestampMs);
   if (nextIndex <= 0) {
     const end = route[nextIndex === 0 ? 0 : route.length - 1];
@@ -22,7 +31,9 @@ export function interpolateRoute(route: readonly RouteVertex[], timestampMs: num
   }
   const previous = route[nextIndex - 1];
   const next = route[nextIndex];
-  const fraction = (timestampMs - previous.timestampMs) / (next.timestampMs - previous.timestampMs);
+  const fraction =
+    (timestampMs - previous.timestampMs) /
+    (next.timestampMs - previous.timestampMs);
   return interpolatePosition(previous, next, fraction);
 }
 

@@ -1,6 +1,13 @@
-import { buildGridPath, calculateMapScale } from '../../../../shared/map/map-scale.util';
+import {
+  buildGridPath,
+  calculateMapScale,
+} from '../../../../shared/map/map-scale.util';
 import { projectPosition } from '../../../../shared/map/projection.util';
-import { buildRoutePath, fitViewport, toScreenPoint } from '../../../../shared/map/viewport.util';
+import {
+  buildRoutePath,
+  fitViewport,
+  toScreenPoint,
+} from '../../../../shared/map/viewport.util';
 import type { Evidence } from '../../interfaces/evidence.interface';
 import { buildSpeedChart } from '../speed-chart.util';
 import { findNearestPoint, splitAtGaps } from '../track-sample.util';
@@ -13,15 +20,27 @@ const MAP_SIZE = { width: 250, height: 176 };
 const MAP_PADDING = { top: 20, right: 30, bottom: 36, left: 20 };
 
 export function formatOffsetS(offsetS: number): string {
-  return offsetS === 0 ? '0 s' : `${offsetS < 0 ? '−' : '+'}${Math.abs(offsetS)} s`;
+  return offsetS === 0
+    ? '0 s'
+    : `${offsetS < 0 ? '−' : '+'}${Math.abs(offsetS)} s`;
 }
 
-export function renderSpeedFigure({ formatter, moment, points }: Evidence): Markup {
+export function renderSpeedFigure({
+  formatter,
+  moment,
+  points,
+}: Evidence): Markup {
   const { width, height } = CHART_SIZE;
-  const samples = splitAtGaps(points).flatMap(run => [...run, { ...run[run.length - 1], speedKmh: null }]);
+  const samples = splitAtGaps(points).flatMap(run => [
+    ...run,
+    { ...run[run.length - 1], speedKmh: null },
+  ]);
   const { areaPath, axisMax, linePath, timeScale } = buildSpeedChart(
     samples,
-    { startMs: moment.timestampMs - CHART_HALF_DURATION_MS, endMs: moment.timestampMs + CHART_HALF_DURATION_MS },
+    {
+      startMs: moment.timestampMs - CHART_HALF_DURATION_MS,
+      endMs: moment.timestampMs + CHART_HALF_DURATION_MS,
+    },
     CHART_SIZE,
     formatter,
   );
@@ -45,15 +64,22 @@ ${speedTicks}${timeTicks}
 }
 
 /** `points` must not be empty. */
-export function renderRouteFigure({ formatter, moment, points }: Evidence): Markup {
+export function renderRouteFigure({
+  formatter,
+  moment,
+  points,
+}: Evidence): Markup {
   const { width, height } = MAP_SIZE;
   const routePoints = points.map(projectPosition);
   const viewport = fitViewport(routePoints, MAP_SIZE, MAP_PADDING);
   const scale = calculateMapScale(viewport, formatter.units);
   const start = toScreenPoint(viewport, routePoints[0]);
   const momentPoint = findNearestPoint(points, moment.timestampMs);
-  const marker = momentPoint && toScreenPoint(viewport, projectPosition(momentPoint));
-  const routePaths = splitAtGaps(points).map(run => buildRoutePath(viewport, run.map(projectPosition)));
+  const marker =
+    momentPoint && toScreenPoint(viewport, projectPosition(momentPoint));
+  const routePaths = splitAtGaps(points).map(run =>
+    buildRoutePath(viewport, run.map(projectPosition)),
+  );
 
   return markup`<figure class="map">
 <svg viewBox="0 0 ${width} ${height}" role="img" aria-label="Route sketch">

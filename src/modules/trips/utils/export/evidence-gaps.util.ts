@@ -1,7 +1,16 @@
-import type { Evidence, EvidenceSegment } from '../../interfaces/evidence.interface';
-import type { SegmentLocation, TimeRange } from '../../interfaces/timeline.interface';
 import { MAX_POINT_INTERVAL_MS } from '../../constants/trip.constant';
-import { findUncoveredRanges, SEGMENT_JOIN_TOLERANCE_MS } from '../timeline.util';
+import type {
+  Evidence,
+  EvidenceSegment,
+} from '../../interfaces/evidence.interface';
+import type {
+  SegmentLocation,
+  TimeRange,
+} from '../../interfaces/timeline.interface';
+import {
+  findUncoveredRanges,
+  SEGMENT_JOIN_TOLERANCE_MS,
+} from '../timeline.util';
 
 export interface EvidenceGap extends TimeRange {
   description: string;
@@ -18,7 +27,9 @@ function describeSegmentGap(segment: EvidenceSegment): string | null {
   if (segment.file === null) {
     return MISSING_FILE_DESCRIPTIONS[segment.location];
   }
-  return segment.isDamaged ? 'Video may be incomplete: the recording was cut off' : null;
+  return segment.isDamaged
+    ? 'Video may be incomplete: the recording was cut off'
+    : null;
 }
 
 /** Lists, in order, every part of the evidence period that lacks video or GPS. */
@@ -39,13 +50,20 @@ export function listEvidenceGaps({
     const description = describeSegmentGap(segment);
     const startMs = Math.max(segment.startMs, period.startMs);
     const endMs = Math.min(segment.endMs, period.endMs);
-    return description && endMs > startMs ? { startMs, endMs, description } : [];
+    return description && endMs > startMs
+      ? { startMs, endMs, description }
+      : [];
   });
 
-  const pointRanges = points.map(({ timestampMs }) => ({ startMs: timestampMs, endMs: timestampMs }));
+  const pointRanges = points.map(({ timestampMs }) => ({
+    startMs: timestampMs,
+    endMs: timestampMs,
+  }));
   const gpsGaps = findUncoveredRanges(period, pointRanges)
     .filter(({ startMs, endMs }) => endMs - startMs > MAX_POINT_INTERVAL_MS)
     .map(range => ({ ...range, description: 'No usable GPS reading' }));
 
-  return [...unrecordedGaps, ...segmentGaps, ...gpsGaps].sort((left, right) => left.startMs - right.startMs);
+  return [...unrecordedGaps, ...segmentGaps, ...gpsGaps].sort(
+    (left, right) => left.startMs - right.startMs,
+  );
 }

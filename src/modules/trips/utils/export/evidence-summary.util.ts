@@ -3,6 +3,7 @@ import {
   formatDuration,
   formatElapsedTime,
 } from '../../../../shared/utils/time-format.util';
+import { describeModel } from '../../../vehicles/utils/vehicle-description.util';
 import { MAX_POINT_INTERVAL_MS } from '../../constants/trip.constant';
 import type { Evidence } from '../../interfaces/evidence.interface';
 import { isInRange } from '../timeline.util';
@@ -17,7 +18,11 @@ import {
   renderMomentTable,
   renderSpeedTable,
 } from './evidence-tables.util';
-import { formatFullDate, formatUtcOffset, formatUtcTime } from './export-format.util';
+import {
+  formatFullDate,
+  formatUtcOffset,
+  formatUtcTime,
+} from './export-format.util';
 import { type Markup, markup } from './markup.util';
 
 /** About 1 m. */
@@ -28,22 +33,44 @@ function renderFact(label: string, value: string, remark: string): Markup {
 }
 
 function renderTimeFact({ moment, trip }: Evidence): Markup {
-  const time = formatClockTimeWithSeconds(moment.timestampMs, trip.utcOffsetMin);
-  return renderFact('Time', `${time} (${formatUtcOffset(trip.utcOffsetMin)})`, `Time zone ${trip.timeZone}`);
+  const time = formatClockTimeWithSeconds(
+    moment.timestampMs,
+    trip.utcOffsetMin,
+  );
+  return renderFact(
+    'Time',
+    `${time} (${formatUtcOffset(trip.utcOffsetMin)})`,
+    `Time zone ${trip.timeZone}`,
+  );
 }
 
 function renderPositionFact({ moment, points }: Evidence): Markup {
   const point = findNearestPoint(points, moment.timestampMs);
   return point
-    ? renderFact('Position', formatCoordinates(point, POSITION_DECIMALS), 'Latitude and longitude (WGS 84)')
+    ? renderFact(
+        'Position',
+        formatCoordinates(point, POSITION_DECIMALS),
+        'Latitude and longitude (WGS 84)',
+      )
     : renderFact('Position', 'Unknown', 'No GPS reading at this time');
 }
 
 /** The reading nearest to a collision may follow it, so this takes the last one before. */
-function renderSpeedFact({ formatter, moment, points, trip }: Evidence): Markup {
-  const precedingRange = { startMs: moment.timestampMs - MAX_POINT_INTERVAL_MS, endMs: moment.timestampMs };
+function renderSpeedFact({
+  formatter,
+  moment,
+  points,
+  trip,
+}: Evidence): Markup {
+  const precedingRange = {
+    startMs: moment.timestampMs - MAX_POINT_INTERVAL_MS,
+    endMs: moment.timestampMs,
+  };
   const point = points
-    .filter(({ speedKmh, timestampMs }) => speedKmh !== null && isInRange(timestampMs, precedingRange))
+    .filter(
+      ({ speedKmh, timestampMs }) =>
+        speedKmh !== null && isInRange(timestampMs, precedingRange),
+    )
     .pop();
   return point
     ? renderFact(
@@ -54,8 +81,13 @@ function renderSpeedFact({ formatter, moment, points, trip }: Evidence): Markup 
     : renderFact('Speed just before', 'Unknown', 'No GPS reading at this time');
 }
 
-function renderVehicleFact({ vehicle: { make, model, name, plate, year } }: Evidence): Markup {
-  return renderFact('Vehicle', `${year} ${make} ${model}`, plate ? `Plate ${plate} · ${name}` : name);
+function renderVehicleFact({ vehicle }: Evidence): Markup {
+  const { name, plate } = vehicle;
+  return renderFact(
+    'Vehicle',
+    describeModel(vehicle),
+    plate ? `Plate ${plate} · ${name}` : name,
+  );
 }
 
 function renderTripFact({ formatter, trip }: Evidence): Markup {
@@ -69,7 +101,9 @@ function renderTripFact({ formatter, trip }: Evidence): Markup {
 }
 
 function renderVideoFact({ moment, segments }: Evidence): Markup {
-  const segment = segments.find(candidate => isInRange(moment.timestampMs, candidate));
+  const segment = segments.find(candidate =>
+    isInRange(moment.timestampMs, candidate),
+  );
   return segment?.file
     ? renderFact(
         'In the video',
@@ -83,7 +117,10 @@ function renderVideoFact({ moment, segments }: Evidence): Markup {
 export function renderEvidenceSummary(evidence: Evidence): string {
   const { exportedAt, moment, period, points, trip } = evidence;
   const date = formatFullDate(moment.timestampMs, trip.utcOffsetMin);
-  const time = formatClockTimeWithSeconds(moment.timestampMs, trip.utcOffsetMin);
+  const time = formatClockTimeWithSeconds(
+    moment.timestampMs,
+    trip.utcOffsetMin,
+  );
   const periodText = formatTimeRange(period, trip.utcOffsetMin);
   const facts = [
     renderTimeFact,

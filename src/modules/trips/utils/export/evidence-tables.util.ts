@@ -1,7 +1,11 @@
 import { chunk } from 'es-toolkit/array';
 
 import { formatClockTimeWithSeconds } from '../../../../shared/utils/time-format.util';
-import type { Evidence, EvidenceSegment, HashedFile } from '../../interfaces/evidence.interface';
+import type {
+  Evidence,
+  EvidenceSegment,
+  HashedFile,
+} from '../../interfaces/evidence.interface';
 import type { TimeRange } from '../../interfaces/timeline.interface';
 import { findNearestPoint } from '../track-sample.util';
 import { formatOffsetS } from './evidence-figures.util';
@@ -17,25 +21,45 @@ function renderRow(cells: MarkupContent[], isHighlighted = false): Markup {
 }
 
 function renderTable(headings: string[], rows: Markup[]): Markup {
-  const headingCells = headings.map(heading => markup`<th scope="col">${heading}</th>`);
+  const headingCells = headings.map(
+    heading => markup`<th scope="col">${heading}</th>`,
+  );
   return markup`<table><thead><tr>${headingCells}</tr></thead><tbody>\n${rows}</tbody></table>`;
 }
 
-export function formatTimeRange({ startMs, endMs }: TimeRange, utcOffsetMin: number): string {
-  return [startMs, endMs].map(timestampMs => formatClockTimeWithSeconds(timestampMs, utcOffsetMin)).join('–');
+export function formatTimeRange(
+  { startMs, endMs }: TimeRange,
+  utcOffsetMin: number,
+): string {
+  return [startMs, endMs]
+    .map(timestampMs => formatClockTimeWithSeconds(timestampMs, utcOffsetMin))
+    .join('–');
 }
 
 /** One row per GPS reading. No value is interpolated. */
-export function renderSpeedTable({ formatter, moment, points, trip }: Evidence): Markup {
+export function renderSpeedTable({
+  formatter,
+  moment,
+  points,
+  trip,
+}: Evidence): Markup {
   const momentPoint = findNearestPoint(points, moment.timestampMs);
   const rows = points
-    .filter(({ timestampMs }) => Math.abs(timestampMs - moment.timestampMs) <= SPEED_TABLE_HALF_DURATION_MS)
+    .filter(
+      ({ timestampMs }) =>
+        Math.abs(timestampMs - moment.timestampMs) <=
+        SPEED_TABLE_HALF_DURATION_MS,
+    )
     .map(point =>
       renderRow(
         [
           formatClockTimeWithSeconds(point.timestampMs, trip.utcOffsetMin),
-          formatOffsetS(Math.round((point.timestampMs - moment.timestampMs) / 1000)),
-          point.speedKmh === null ? 'Unknown' : formatter.formatSpeed(point.speedKmh),
+          formatOffsetS(
+            Math.round((point.timestampMs - moment.timestampMs) / 1000),
+          ),
+          point.speedKmh === null
+            ? 'Unknown'
+            : formatter.formatSpeed(point.speedKmh),
         ],
         point === momentPoint,
       ),
@@ -51,15 +75,24 @@ export function renderSpeedTable({ formatter, moment, points, trip }: Evidence):
 
 export function renderMomentTable({ markedMoments, trip }: Evidence): Markup {
   const rows = markedMoments.map(({ timestampMs, title, description }) =>
-    renderRow([formatClockTimeWithSeconds(timestampMs, trip.utcOffsetMin), title, description]),
+    renderRow([
+      formatClockTimeWithSeconds(timestampMs, trip.utcOffsetMin),
+      title,
+      description,
+    ]),
   );
-  return rows.length > 0 ? renderTable(['Time', 'Event', 'Details'], rows) : markup`<p>None.</p>`;
+  return rows.length > 0
+    ? renderTable(['Time', 'Event', 'Details'], rows)
+    : markup`<p>None.</p>`;
 }
 
 export function renderGapTable(evidence: Evidence): Markup {
   const { formatter, trip } = evidence;
   const rows = listEvidenceGaps(evidence).map(gap => {
-    const durationS = Math.max(MIN_REPORTED_GAP_S, (gap.endMs - gap.startMs) / 1000);
+    const durationS = Math.max(
+      MIN_REPORTED_GAP_S,
+      (gap.endMs - gap.startMs) / 1000,
+    );
     return renderRow([
       formatTimeRange(gap, trip.utcOffsetMin),
       `${formatter.formatNumber(durationS, 1)} s`,
@@ -71,7 +104,10 @@ export function renderGapTable(evidence: Evidence): Markup {
     : markup`<p>None. Video and GPS cover the whole period.</p>`;
 }
 
-function renderIntegrity({ segment, isDamaged }: EvidenceSegment, file: HashedFile): Markup {
+function renderIntegrity(
+  { segment, isDamaged }: EvidenceSegment,
+  file: HashedFile,
+): Markup {
   if (segment.sha256 !== null && segment.sha256 !== file.sha256) {
     return markup`<small class="warning">Differs from the checksum stored after recording: <code>${segment.sha256}</code></small>`;
   }
@@ -83,8 +119,17 @@ function renderIntegrity({ segment, isDamaged }: EvidenceSegment, file: HashedFi
     : markup`<small>Matches the checksum stored after recording.</small>`;
 }
 
-export function renderFileTable({ formatter, routeFile, segments, trip }: Evidence): Markup {
-  const renderFileRow = (coverage: string, file: HashedFile, remark: Markup): Markup =>
+export function renderFileTable({
+  formatter,
+  routeFile,
+  segments,
+  trip,
+}: Evidence): Markup {
+  const renderFileRow = (
+    coverage: string,
+    file: HashedFile,
+    remark: Markup,
+  ): Markup =>
     renderRow([
       markup`${coverage}<small>${formatter.formatNumber(file.sizeBytes)} bytes</small>`,
       markup`<b>${file.fileName}</b><br><code>${file.sha256}</code>${remark}`,
@@ -92,9 +137,20 @@ export function renderFileTable({ formatter, routeFile, segments, trip }: Eviden
 
   const segmentRows = segments.flatMap(segment =>
     segment.file
-      ? renderFileRow(formatTimeRange(segment, trip.utcOffsetMin), segment.file, renderIntegrity(segment, segment.file))
+      ? renderFileRow(
+          formatTimeRange(segment, trip.utcOffsetMin),
+          segment.file,
+          renderIntegrity(segment, segment.file),
+        )
       : [],
   );
-  const routeRow = renderFileRow('Whole trip', routeFile, markup`<small>Positions and speeds in GPX 1.1 format.</small>`);
-  return renderTable(['Covers', 'File and SHA-256'], [...segmentRows, routeRow]);
+  const routeRow = renderFileRow(
+    'Whole trip',
+    routeFile,
+    markup`<small>Positions and speeds in GPX 1.1 format.</small>`,
+  );
+  return renderTable(
+    ['Covers', 'File and SHA-256'],
+    [...segmentRows, routeRow],
+  );
 }

@@ -1,17 +1,28 @@
 import type { Trip, VideoSegment } from '../../../../core/database/schema';
 import { formatDate } from '../../../../shared/utils/date-format.util';
-import { formatClockTime, formatClockTimeWithSeconds } from '../../../../shared/utils/time-format.util';
+import {
+  formatClockTime,
+  formatClockTimeWithSeconds,
+} from '../../../../shared/utils/time-format.util';
 
 const MS_PER_MINUTE = 60_000;
 
 /** Returns `YYYY-MM-DD` at `utcOffsetMin`, whatever the device's time zone is now. */
 function getDateAtOffset(timestampMs: number, utcOffsetMin: number): string {
-  return new Date(timestampMs + utcOffsetMin * MS_PER_MINUTE).toISOString().split('T')[0];
+  return new Date(timestampMs + utcOffsetMin * MS_PER_MINUTE)
+    .toISOString()
+    .split('T')[0];
 }
 
 /** "Friday 8 January 2027" */
-export function formatFullDate(timestampMs: number, utcOffsetMin: number): string {
-  return formatDate(getDateAtOffset(timestampMs, utcOffsetMin), 'EEEE d MMMM yyyy');
+export function formatFullDate(
+  timestampMs: number,
+  utcOffsetMin: number,
+): string {
+  return formatDate(
+    getDateAtOffset(timestampMs, utcOffsetMin),
+    'EEEE d MMMM yyyy',
+  );
 }
 
 /** "UTC+05:30" */
@@ -30,10 +41,15 @@ export function formatExportFileName(
   timestampMs: number,
   suffix: string,
 ): string {
-  const time = formatClockTimeWithSeconds(timestampMs, utcOffsetMin).replace(/:/g, '');
+  const time = formatClockTimeWithSeconds(timestampMs, utcOffsetMin).replace(
+    /:/g,
+    '',
+  );
   return `clearmile-${getDateAtOffset(timestampMs, utcOffsetMin)}-${time}-${suffix}`;
 }
 
-export function getVideoExtension({ mediaType }: Pick<VideoSegment, 'mediaType'>): string {
+export function getVideoExtension({
+  mediaType,
+}: Pick<VideoSegment, 'mediaType'>): string {
   return mediaType === 'video/quicktime' ? 'mov' : mediaType.split('/')[1];
 }

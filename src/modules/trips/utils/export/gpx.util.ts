@@ -21,7 +21,12 @@ function renderTime(timestampMs: number): Markup {
   return markup`<time>${new Date(timestampMs).toISOString()}</time>`;
 }
 
-function renderWaypoint({ position, timestampMs, title, description }: MarkedMoment): Markup | null {
+function renderWaypoint({
+  position,
+  timestampMs,
+  title,
+  description,
+}: MarkedMoment): Markup | null {
   return (
     position &&
     markup`
@@ -47,7 +52,11 @@ function renderTrackSegment(points: RoutePoint[]): Markup {
 }
 
 /** Returns a GPX 1.1 document with a waypoint per moment and a new track segment after each GPS gap. */
-export function renderGpx(trip: Trip, points: readonly RoutePoint[], moments: readonly MarkedMoment[]): string {
+export function renderGpx(
+  trip: Trip,
+  points: readonly RoutePoint[],
+  moments: readonly MarkedMoment[],
+): string {
   const title = formatTripTitle(trip);
   return markup`<?xml version="1.0" encoding="UTF-8"?>
 <gpx version="1.1" creator="Clearmile"

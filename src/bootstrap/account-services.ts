@@ -67,6 +67,7 @@ export async function createAccountServices(
       async closeServices() {
         stopInvalidation();
         await modules.sync.stopSync();
+        await modules.recording.waitForMaintenance();
         await persistor.flush();
         persistor.pause();
         queryClient.clear();

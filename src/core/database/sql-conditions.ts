@@ -1,4 +1,11 @@
-import { type Column, type SQL, sql } from 'drizzle-orm';
+import { type Column, inArray, type SQL, sql } from 'drizzle-orm';
+
+import { trips } from './schema';
+
+export const IS_UNFINISHED_TRIP = inArray(trips.state, [
+  'recording',
+  'finalising',
+]);
 
 /** Like `inArray`, with one bound parameter, so `values` can exceed SQLite's parameter limit. */
 export function isInList(column: Column, values: readonly string[]): SQL {

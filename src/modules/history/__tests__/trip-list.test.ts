@@ -52,16 +52,14 @@ it('lists a trip with a protected incident as protected', async () => {
     { id: 'impact' },
     { id: 'unprotected' },
   ]);
-  await database
-    .insert(incidents)
-    .values([
-      buildIncident({ tripId: 'impact', source: 'impact' }),
-      buildIncident({
-        tripId: 'unprotected',
-        source: 'manual',
-        protected: false,
-      }),
-    ]);
+  await database.insert(incidents).values([
+    buildIncident({ tripId: 'impact', source: 'impact' }),
+    buildIncident({
+      tripId: 'unprotected',
+      source: 'manual',
+      protected: false,
+    }),
+  ]);
 
   const page = await history.readTripPage({ isProtected: true }, null);
 

@@ -8,7 +8,7 @@ import {
   gte,
   lte,
   ne,
-  notInArray,
+  not,
   or,
   type SQL,
   sql,
@@ -22,7 +22,10 @@ import {
   trips,
   vehicles,
 } from '../../../core/database/schema';
-import { isInList } from '../../../core/database/sql-conditions';
+import {
+  IS_UNFINISHED_TRIP,
+  isInList,
+} from '../../../core/database/sql-conditions';
 import type {
   MileageRecord,
   PageCursor,
@@ -70,7 +73,6 @@ export function createHistoryRepository(database: Database): HistoryRepository {
     textsPerTerm,
   }: TripCriteria): SQL | undefined {
     return and(
-      notInArray(trips.state, ['recording', 'finalising']),
       fromDate ? gte(trips.startDate, fromDate) : undefined,
       toDate ? lte(trips.startDate, toDate) : undefined,
       vehicleId ? eq(trips.vehicleId, vehicleId) : undefined,
@@ -111,18 +113,23 @@ export function createHistoryRepository(database: Database): HistoryRepository {
           hasProtection: hasProtection.mapWith(Boolean),
         })
         .from(trips)
-        .where(and(buildCondition(criteria), isAfterCursor))
+        .where(
+          and(not(IS_UNFINISHED_TRIP), buildCondition(criteria), isAfterCursor),
+        )
         .orderBy(...SORT_COLUMNS.map(desc))
         .limit(PAGE_SIZE);
       return { trips: rows, nextCursor: rows.at(PAGE_SIZE - 1) ?? null };
     },
 
     async countTrips(criteria) {
-      const [{ tripCount }] = await database
-        .select({ tripCount: count() })
-        .from(trips)
-        .where(buildCondition(criteria));
-      return tripCount;
+      // SQLite counts a whole table without reading its rows, so the unfinished trips are subtracted.
+      const condition = buildCondition(criteria);
+      const tripCount = await database.$count(trips, condition);
+      const unfinishedCount = await database.$count(
+        trips,
+        and(IS_UNFINISHED_TRIP, condition),
+      );
+      return tripCount - unfinishedCount;
     },
 
     listMileageRecords: criteria =>
@@ -136,7 +143,7 @@ export function createHistoryRepository(database: Database): HistoryRepository {
         .from(trips)
         .innerJoin(vehicles, eq(vehicles.id, trips.vehicleId))
         .leftJoin(odometerEntries, eq(odometerEntries.tripId, trips.id))
-        .where(buildCondition(criteria))
+        .where(and(not(IS_UNFINISHED_TRIP), buildCondition(criteria)))
         .orderBy(...SORT_COLUMNS),
   };
 }

@@ -6,26 +6,34 @@ import {
   readByteRange,
 } from './file-system.fake';
 
-/** Sends real HTTP requests, and rejects while `network` is offline. */
+/** Sends a real HTTP request, and rejects while `network` is offline. */
+export async function fetchOverNetwork(
+  network: Network,
+  url: string,
+  init: RequestInit,
+): Promise<Response> {
+  if (network.connectionType.getValue() === 'offline') {
+    throw new Error(`Request to ${url} failed: connectionType is offline`);
+  }
+  return fetch(url, init);
+}
+
 export function createFakeFileTransfer(
   fileSystem: FakeFileSystem,
   network: Network,
 ): FileTransfer {
-  function sendRequest(url: string, init: RequestInit): Promise<Response> {
-    if (network.connectionType.getValue() === 'offline') {
-      throw new Error(`Request to ${url} failed: connectionType is offline`);
-    }
-    return fetch(url, init);
-  }
-
   return {
     async uploadRange({ path, startByte, endByte }, { url, headers }) {
       const body = readByteRange(fileSystem.readFile(path), startByte, endByte);
-      const response = await sendRequest(url, { method: 'PUT', headers, body });
+      const response = await fetchOverNetwork(network, url, {
+        method: 'PUT',
+        headers,
+        body,
+      });
       return { status: response.status, body: await response.text() };
     },
     async downloadFile({ url, headers }, path) {
-      const response = await sendRequest(url, { headers });
+      const response = await fetchOverNetwork(network, url, { headers });
       const bytes = new Uint8Array(await response.arrayBuffer());
       await fileSystem.writeFile(path, createSparseFile(bytes));
       return { status: response.status };

@@ -4,7 +4,11 @@ import { Badge } from '../../../shared/components';
 import type { StreakEffect } from '../interfaces/feedback.interface';
 
 export function StreakBadge({ dayCount }: { dayCount: number }): ReactElement {
-  return <Badge label={`${dayCount}-day streak`} tone="warning" icon="flame" />;
+  return dayCount > 0 ? (
+    <Badge label={`${dayCount}-day streak`} tone="warning" icon="flame" />
+  ) : (
+    <Badge label="No streak" tone="neutral" icon="flame-outline" />
+  );
 }
 
 export function StreakEffectBadge({

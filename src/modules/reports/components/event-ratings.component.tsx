@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+
+import { Badge, ListCard, ListRow } from '../../../shared/components';
+import { formatCount } from '../../../shared/utils/count-format.util';
+import { EVENT_PRESENTATION } from '../../feedback/constants/event.constant';
+import { useUnitFormatter } from '../../preferences/hooks/use-unit-formatter.hook';
+import type { EventTypeSummary } from '../interfaces/report.interface';
+import {
+  calculateRatePer100Km,
+  MIN_RATED_DISTANCE_M,
+  ratePointsLost,
+} from '../utils/event-summary.util';
+import { CardNotes } from './card-notes.component';
+
+interface EventRatingsProps {
+  summaries: readonly EventTypeSummary[];
+  distanceM: number;
+}
+
+export function EventRatings({
+  summaries,
+  distanceM,
+}: EventRatingsProps): ReactElement {
+  const formatter = useUnitFormatter();
+  return (
+    <ListCard>
+      {summaries.map(({ type, eventCount, pointsLost }) => {
+        const { label, icon, tone } = EVENT_PRESENTATION[type];
+        const rating = ratePointsLost(pointsLost, distanceM);
+        const rate = rating
+          ? ` · ${formatter.formatRate(calculateRatePer100Km(eventCount, distanceM))}`
+          : '';
+        return (
+          <ListRow
+            key={type}
+            icon={icon}
+            tone={tone}
+            title={label}
+            subtitle={
+              eventCount === 0
+                ? 'None'
+                : `${formatCount(eventCount, 'time')}${rate}`
+            }
+            trailing={rating && <Badge {...rating} />}
+          />
+        );
+      })}
+      {distanceM < MIN_RATED_DISTANCE_M && (
+        <CardNotes
+          notes={[
+            `Ratings appear after ${formatter.formatOdometer(MIN_RATED_DISTANCE_M / 1_000)} of driving.`,
+          ]}
+        />
+      )}
+    </ListCard>
+  );
+}

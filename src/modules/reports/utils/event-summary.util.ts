@@ -1,0 +1,61 @@
+import { sumBy } from 'es-toolkit/math';
+
+import type { Tone } from '../../../shared/theme';
+import { calculatePointsLost, EVENT_TYPES } from '../../scoring';
+import type {
+  EventTypeSummary,
+  ReportEvent,
+} from '../interfaces/report.interface';
+
+/** Less driving than this supports no rating and no praise. */
+export const MIN_RATED_DISTANCE_M = 20_000;
+
+export function calculateRatePer100Km(
+  eventCount: number,
+  distanceM: number,
+): number {
+  return (eventCount / distanceM) * 100_000;
+}
+
+/** One summary for each event type. `distanceM` is that of all the period's scored trips. */
+export function summarizeEvents(
+  events: readonly ReportEvent[],
+  distanceM: number,
+): EventTypeSummary[] {
+  return EVENT_TYPES.map(type => {
+    const matchingEvents = events.filter(event => event.type === type);
+    return {
+      type,
+      eventCount: matchingEvents.length,
+      pointsLost: sumBy(
+        matchingEvents,
+        ({ tripDistanceM }) =>
+          (calculatePointsLost(type, tripDistanceM) * tripDistanceM) /
+          distanceM,
+      ),
+    };
+  });
+}
+
+/** Null when `distanceM` is too little to judge by. */
+export function ratePointsLost(
+  pointsLost: number,
+  distanceM: number,
+): { label: string; tone: Tone } | null {
+  if (distanceM < MIN_RATED_DISTANCE_M) {
+    return null;
+  }
+  if (pointsLost < 1) {
+    return { label: 'Excellent', tone: 'success' };
+  }
+  if (pointsLost < 3) {
+    return { label: 'Good', tone: 'primary' };
+  }
+  return pointsLost < 7
+    ? { label: 'Fair', tone: 'warning' }
+    : { label: 'Poor', tone: 'danger' };
+}
+
+export function countTrips(events: readonly ReportEvent[]): number {
+  return new Set(events.map(event => event.tripId)).size;
+}

@@ -1,3 +1,69 @@
-export function HomeScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import {
+  AppText,
+  ListCard,
+  ListRow,
+  QueryContent,
+  Screen,
+} from '../../../../shared/components';
+import { RecordButton } from '../../../recording/components/record-button.component';
+import { RecoveryNotice } from '../../../recording/components/recovery-notice.component';
+import { StorageMeter } from '../../../storage/components/storage-meter.component';
+import { SyncBanner } from '../../../sync/components/sync-banner.component';
+import { VehicleSelector } from '../../../vehicles/components/vehicle-selector.component';
+import { DrivingSummary } from '../../components/driving-summary.component';
+import { useHomeViewModel } from './home.view-model';
+
+export function HomeScreen(): ReactElement {
+  const viewModel = useHomeViewModel();
+
+  return (
+    <Screen
+      title="Home"
+      actions={[
+        {
+          icon: 'car-outline',
+          label: 'Vehicles',
+          onPress: viewModel.openVehicles,
+        },
+      ]}
+    >
+      <View>
+        <AppText variant="heading">{viewModel.greeting}</AppText>
+        <AppText variant="caption">{viewModel.dateLabel}</AppText>
+      </View>
+      <RecoveryNotice />
+      <VehicleSelector />
+      <RecordButton />
+      {viewModel.isNewAccount ? (
+        <ListCard>
+          <ListRow
+            icon="radio-outline"
+            title="Only here to watch?"
+            subtitle="You don't need a vehicle. Invitations are in Live."
+            hasChevron
+            onPress={viewModel.openLive}
+          />
+        </ListCard>
+      ) : (
+        <>
+          <QueryContent
+            query={viewModel.summaryQuery}
+            errorTitle="Couldn't load your score"
+          >
+            {summary => (
+              <DrivingSummary
+                summary={summary}
+                onScorePress={viewModel.openScore}
+              />
+            )}
+          </QueryContent>
+          <StorageMeter />
+        </>
+      )}
+      <SyncBanner />
+    </Screen>
+  );
 }

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+
+import { trips } from '../../../../core/database/schema';
+import { useDatabaseQuery } from '../../../../core/database/use-database-query.hook';
+import { useClockSelector } from '../../../../shared/hooks/use-clock-selector.hook';
+import { useToday } from '../../../../shared/hooks/use-today.hook';
+import { formatDate } from '../../../../shared/utils/date-format.util';
+import { useFeedbackServices } from '../../../feedback/feedback.context';
+import { useVehicles } from '../../../vehicles/hooks/use-vehicles.hook';
+import {
+  type HomeSummary,
+  loadHomeSummary,
+} from '../../services/home-summary.service';
+import { getGreeting } from '../../utils/greeting.util';
+
+interface HomeViewModel {
+  greeting: string;
+  dateLabel: string;
+  /** The account has never had a vehicle, and so has no trips either. */
+  isNewAccount: boolean;
+  summaryQuery: UseQueryResult<HomeSummary>;
+  openVehicles(): void;
+  openScore(): void;
+  openLive(): void;
+}
+
+export function useHomeViewModel(): HomeViewModel {
+  const navigation = useNavigation();
+  const feedback = useFeedbackServices();
+  const today = useToday();
+  const summaryQuery = useDatabaseQuery<HomeSummary>({
+    queryKey: ['home', 'summary', today],
+    tables: [trips],
+    queryFn: () => loadHomeSummary(feedback, today),
+    placeholderData: keepPreviousData,
+  });
+
+  return {
+    greeting: useClockSelector(getGreeting),
+    dateLabel: formatDate(today, 'EEEE, d MMMM'),
+    isNewAccount: useVehicles().data?.length === 0,
+    summaryQuery,
+    openVehicles: () => navigation.navigate('Vehicles'),
+    openScore: () => navigation.navigate('Score'),
+    openLive: () => navigation.navigate('Tabs', { screen: 'Live' }),
+  };
+}

@@ -11,6 +11,7 @@ from clearmile.database import db
 from clearmile.extensions import limiter, mail
 from clearmile.task_queue import AppContextTask
 from tests.accounts import create_account
+from tests.stored_data import populate_account
 from tests.uploads import SyncClient
 
 
@@ -94,3 +95,8 @@ def phone(client, account):
 @pytest.fixture
 def other_account_phone(client, other_account):
     return SyncClient(client, other_account)
+
+
+@pytest.fixture
+def records(client, account):
+    return populate_account(client, account)

@@ -5,7 +5,7 @@ import { useObservable } from '../../core/state/use-observable.hook';
 import { useTheme } from '../theme';
 import { GridMap, type GridMapProps } from './grid-map.component';
 
-export const TILE_LOAD_TIMEOUT_MS = 8_000;
+const TILE_LOAD_TIMEOUT_MS = 8_000;
 
 /** Shows the provider's map, or a blank grid when it is missing, offline or does not load. */
 export function RouteMap(props: GridMapProps): ReactElement {

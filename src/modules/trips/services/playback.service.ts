@@ -1,7 +1,7 @@
 import { throttle } from 'es-toolkit/function';
 import { clamp } from 'es-toolkit/math';
 
-import type { VideoPlayerProps } from '../../../core/interfaces/video-player.interface';
+import type { VideoPlayerHandle, VideoPlayerProps } from '../../../core/interfaces/video-player.interface';
 import {
   createObservable,
   type ReadonlyObservable,
@@ -33,10 +33,7 @@ export interface Playback {
   video: ReadonlyObservable<VideoState>;
   isFileLoaded: ReadonlyObservable<boolean>;
   /** The props that connect the one mounted `VideoPlayer`. */
-  playerProps: Pick<
-    VideoPlayerProps,
-    'ref' | 'onLoad' | 'onProgress' | 'onEnd' | 'onError'
-  >;
+  playerProps: Pick<VideoPlayerProps, 'onLoad' | 'onProgress' | 'onEnd' | 'onError'> & { ref(player: VideoPlayerHandle | null): void };
   setTimeline(timeline: Timeline): void;
   play(): void;
   pause(): void;

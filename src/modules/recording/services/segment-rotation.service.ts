@@ -92,6 +92,11 @@ export function startSegmentRotation({
   return {
     pollGrowth: nowMs => current?.pollGrowth(nowMs) ?? false,
     rotateSegment() {
+      // Recovery relies on the planned start if a kill comes before the actual one is stored.
+      if (next) {
+        next.segment.startedAt = clock.getNowMs();
+        segments.storeStart(next.segment);
+      }
       current?.stopWriting();
     },
     async stopRotation() {

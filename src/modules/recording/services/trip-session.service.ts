@@ -160,7 +160,7 @@ export function startTripSession(
 
   function handleAppStateChange(isForeground: boolean): void {
     // Android drops the location listener when it destroys the activity.
-    if (isForeground && track.getGpsStatus(clock.getNowMs()) !== 'tracking') {
+    if (isForeground) {
       location.requestRestart();
     }
     superviseTrip();

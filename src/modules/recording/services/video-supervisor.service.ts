@@ -48,6 +48,7 @@ export function createVideoSupervisor(
   const { adapters, database, trip, writeQueue } = context;
   let state: CameraState = { name: 'closed' };
   let retry = NO_CAMERA_RETRY;
+  let unreportedError: unknown = null;
   let storedReason: Trip['missingVideoReason'] = null;
 
   function storeMissingVideoReason(reason: Trip['missingVideoReason']): void {
@@ -62,8 +63,10 @@ export function createVideoSupervisor(
   }
 
   function openCamera(isAudioEnabled: boolean): void {
-    // Stored only now, because the camera also fails just before the app reaches the background.
-    if (retry.failureCount > 0) {
+    // Reported only now, because the camera also fails just before the app reaches the background.
+    if (unreportedError) {
+      adapters.crashReporter.reportError(unreportedError);
+      unreportedError = null;
       storeMissingVideoReason('camera_failed');
     }
     const capture = startVideoCapture(context, {
@@ -90,14 +93,13 @@ export function createVideoSupervisor(
       startedAtMs: capture.startedAtMs,
       failedAtMs: adapters.clock.getNowMs(),
     });
-    if (retry.failureCount === 1) {
-      adapters.crashReporter.reportError(error);
-    }
+    unreportedError = retry.failureCount === 1 ? error : null;
     closeCamera(capture);
   }
 
   function pauseVideo(reason: VideoPauseReason): VideoStatus {
     retry = NO_CAMERA_RETRY;
+    unreportedError = null;
     if (state.name === 'open') {
       closeCamera(state.capture);
     }

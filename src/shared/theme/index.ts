@@ -1,7 +1,7 @@
 export type { Colors, ColorToken, Tone } from './colors.constant';
 export { DarkThemeProvider } from './dark-theme-provider.component';
 export { RADIUS, SIZE, SPACING } from './layout.constant';
-export type { Theme } from './theme.constant';
+export { DARK_THEME, type Theme } from './theme.constant';
 export { createThemedStyles } from './themed-styles.hook';
 export { getScoreTone } from './tone.util';
 export { type TextVariant, TYPOGRAPHY } from './typography.constant';

@@ -51,7 +51,7 @@ export function SpeedCapSetting(): ReactElement {
         title="Speed cap"
         message="Clearmile doesn't know road speed limits. It measures speeding against this one cap, on every road, from your next trip."
       >
-        <ChipGroup role="radiogroup" label="Speed cap">
+        <ChipGroup role="radiogroup" label="Speed cap" columnCount={3}>
           {[null, ...listSpeedCapsKmh(speedCapKmh, formatter)].map(capKmh => (
             <Chip
               key={String(capKmh)}

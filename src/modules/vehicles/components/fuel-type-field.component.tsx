@@ -17,7 +17,7 @@ export function FuelTypeField({ control }: FuelTypeFieldProps): ReactElement {
   const { field } = useController({ control, name: 'fuelType' });
   return (
     <Field label="Fuel">
-      <ChipGroup role="radiogroup" label="Fuel">
+      <ChipGroup role="radiogroup" label="Fuel" columnCount={3}>
         {vehicles.fuelType.enumValues.map(fuelType => (
           <Chip
             key={fuelType}

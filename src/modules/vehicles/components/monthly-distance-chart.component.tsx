@@ -66,6 +66,15 @@ export function MonthlyDistanceChart({
         />
       </View>
       <View style={styles.columns}>
+        {page.every(({ distanceM }) => distanceM === 0) && (
+          <AppText
+            variant="bodySmall"
+            align="center"
+            style={styles.emptyMessage}
+          >
+            No trips in these months
+          </AppText>
+        )}
         {page.map(({ month, distanceM }) => (
           <View
             key={month}
@@ -117,6 +126,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: 4,
     backgroundColor: colors.primary,
     borderRadius: 6,
+  },
+  emptyMessage: {
+    position: 'absolute',
+    top: MAX_BAR_HEIGHT / 2,
+    width: '100%',
   },
   emptyBar: { backgroundColor: colors.border },
 }));

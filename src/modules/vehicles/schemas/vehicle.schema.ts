@@ -48,10 +48,13 @@ export function createVehicleSchema(
       model: createTextSchema(MAX_NAME_LENGTH),
       year: z
         .string()
-        .trim()
-        .regex(/^\d{4}$/, yearMessage)
-        .transform(Number)
-        .pipe(z.number().min(MIN_YEAR, yearMessage).max(maxYear, yearMessage)),
+        .transform(formatter.parseNumber)
+        .pipe(
+          z
+            .int(yearMessage)
+            .min(MIN_YEAR, yearMessage)
+            .max(maxYear, yearMessage),
+        ),
       plate: z
         .string()
         .toUpperCase()

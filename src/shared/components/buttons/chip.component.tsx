@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../theme';
@@ -30,24 +30,50 @@ export function Chip({
   );
 }
 
+/** Just under 100, so that rounding cannot wrap the last column. */
+const FULL_ROW_PERCENT = 99.9;
+
 interface ChipGroupProps extends PropsWithChildren {
   /** Accessible name. */
   label: string;
   role?: 'group' | 'radiogroup';
+  /** Lays the chips out in a grid of equal widths. */
+  columnCount?: number;
 }
 
 export function ChipGroup({
   label,
   role = 'group',
+  columnCount,
   children,
 }: ChipGroupProps): ReactElement {
   return (
     <View role={role} aria-label={label} style={styles.group}>
-      {children}
+      {Children.map(
+        children,
+        chip =>
+          chip && (
+            <View
+              style={[
+                styles.cell,
+                columnCount
+                  ? { width: `${FULL_ROW_PERCENT / columnCount}%` }
+                  : null,
+              ]}
+            >
+              {chip}
+            </View>
+          ),
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small },
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    marginHorizontal: -SPACING.small / 2,
+  },
+  cell: { maxWidth: '100%', paddingHorizontal: SPACING.small / 2 },
 });

@@ -10,6 +10,7 @@ interface OverlayPillProps extends Omit<ViewProps, 'children'> {
   icon?: IconName;
   iconColor?: ColorToken;
   iconSize?: number;
+  trailingIcon?: IconName;
   backgroundColor?: 'overlay' | 'recording';
 }
 
@@ -19,6 +20,7 @@ export function OverlayPill({
   icon,
   iconColor = 'onOverlay',
   iconSize = 16,
+  trailingIcon,
   backgroundColor = 'overlay',
   style,
   ...viewProps
@@ -34,6 +36,9 @@ export function OverlayPill({
       <AppText variant="title" color="onOverlay" style={styles.label}>
         {label}
       </AppText>
+      {trailingIcon && (
+        <Icon name={trailingIcon} size={14} color="onOverlayMuted" />
+      )}
     </View>
   );
 }

@@ -6,7 +6,14 @@ import Toast, {
   type ToastConfigParams,
 } from 'react-native-toast-message';
 
-import { createThemedStyles, RADIUS, SIZE, SPACING } from '../../theme';
+import {
+  createThemedStyles,
+  DARK_THEME,
+  RADIUS,
+  SIZE,
+  SPACING,
+  ThemeOverrideContext,
+} from '../../theme';
 import { AppText } from '../base/app-text.component';
 import { Icon } from '../base/icon.component';
 
@@ -50,22 +57,24 @@ const TOAST_CONFIG: ToastConfig = {
   error: params => <ToastCard {...params} kind="error" />,
 };
 
-/** Shows toasts under the header. Touches pass through them to the screen. */
+/** Shows toasts under the header, dark in both themes. Touches pass through them to the screen. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   return (
     <View style={styles.host}>
-      <Toast
-        config={TOAST_CONFIG}
-        swipeable={false}
-        topOffset={top + SIZE.header + SPACING.small}
-      />
+      <ThemeOverrideContext value={DARK_THEME}>
+        <Toast
+          config={TOAST_CONFIG}
+          swipeable={false}
+          topOffset={top + SIZE.header + SPACING.small}
+        />
+      </ThemeOverrideContext>
     </View>
   );
 }
 
-const useStyles = createThemedStyles(({ colors, isDark }) => ({
+const useStyles = createThemedStyles(({ colors }) => ({
   host: {
     position: 'absolute',
     top: 0,
@@ -81,11 +90,10 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     maxWidth: '90%',
     paddingHorizontal: SPACING.card,
     paddingVertical: SPACING.gap,
-    backgroundColor: isDark ? colors.border : colors.surface,
-    borderColor: colors.border,
+    backgroundColor: colors.border,
+    borderColor: colors.toggleTrack,
     borderRadius: RADIUS.card,
     borderWidth: 1,
-    boxShadow: `0 8px 24px ${colors.shadow}`,
     pointerEvents: 'none',
   },
   message: { flexShrink: 1, fontSize: 14 },

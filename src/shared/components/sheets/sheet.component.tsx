@@ -16,6 +16,7 @@ import {
   useRef,
 } from 'react';
 import {
+  AccessibilityInfo,
   BackHandler,
   Keyboard,
   Pressable,
@@ -92,8 +93,9 @@ function PresentedSheet({
   }, [onClose]);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -103,9 +105,14 @@ function PresentedSheet({
     );
     return () => {
       subscription.remove();
+      modal?.dismiss();
       Keyboard.dismiss();
     };
   }, [requestClose]);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (

@@ -16,6 +16,6 @@ export const useSheetStyles = createThemedStyles(({ colors }) => ({
     paddingBottom: SPACING.gutter,
   },
   titleLine: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1, fontSize: 20 },
+  title: { flex: 1, paddingVertical: SPACING.small, fontSize: 20 },
   closeButton: { alignSelf: 'flex-start', marginRight: -10 },
 }));

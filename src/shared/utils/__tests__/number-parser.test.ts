@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { parseLocalizedNumber } from '../number-parser.util';
 
-const LOCALES = ['en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN'];
+const LOCALES = ['en-US', 'de-DE', 'fr-FR', 'de-CH', 'en-IN', 'ar-EG'];
 
 describe.each(LOCALES)('parseLocalizedNumber in %s', locale => {
   it.each([

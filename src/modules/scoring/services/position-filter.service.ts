@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import type { Fix } from '../../../core/interfaces/location.interface';
 import type { AcceptedFix, Leg } from '../interfaces/track.interface';
 import { getReportedSpeedKmh, measureLeg } from '../utils/fix.util';
@@ -16,8 +18,16 @@ interface PositionFilter {
   flush(): void;
 }
 
-function calculateDetourM({ incomingLeg, outgoingLeg }: AcceptedFix): number {
-  return (incomingLeg?.distanceM ?? 0) + (outgoingLeg?.distanceM ?? 0);
+/** How much the path through a fix differs in length from what its reported speed covers. */
+function calculateDetourM({
+  fix,
+  incomingLeg,
+  outgoingLeg,
+}: AcceptedFix): number {
+  const speedKmh = getReportedSpeedKmh(fix) ?? 0;
+  return sumBy([incomingLeg, outgoingLeg], leg =>
+    leg ? Math.abs(leg.distanceM - (speedKmh * leg.durationMs) / 3_600) : 0,
+  );
 }
 
 /**
@@ -33,7 +43,7 @@ export function createPositionFilter(
   /** Consecutive fixes that are reachable from each other but not from `lastAccepted`. */
   let outliers: Fix[] = [];
 
-  /** Accepts the candidate on the shortest path to `next`, which is null at the end of the track. */
+  /** Accepts the candidate with the smallest detour to `next`, which is null at the end of the track. */
   function acceptBestCandidate(next: Fix | null): AcceptedFix | null {
     let best: AcceptedFix | null = null;
     for (const { fix, incomingLeg } of candidates) {

@@ -4,7 +4,11 @@ import {
   MAX_FIX_INTERVAL_MS,
   MIN_MOVING_SPEED_KMH,
 } from '../constants/scoring.constant';
-import type { AcceptedFix, TrackSample } from '../interfaces/track.interface';
+import type {
+  AcceptedFix,
+  Leg,
+  TrackSample,
+} from '../interfaces/track.interface';
 import { calculateSpeedKmh, getReportedSpeedKmh } from '../utils/fix.util';
 
 const TRAVEL_WINDOW_MS = 4_000;
@@ -60,19 +64,16 @@ function isSpike(
   );
 }
 
-function contradictsLegs(
+/** Whether `leg` is far faster, or far slower, than both speeds. */
+function contradictsLeg(
+  leg: Leg | null,
   speedKmh: number,
-  { incomingLeg, outgoingLeg }: AcceptedFix,
+  otherSpeedKmh = speedKmh,
 ): boolean {
-  if (!incomingLeg || !outgoingLeg) {
-    return false;
-  }
   return (
-    speedKmh * CONTRADICTION_FACTOR <
-      Math.min(incomingLeg.speedKmh, outgoingLeg.speedKmh) ||
-    speedKmh >
-      CONTRADICTION_FACTOR *
-        Math.max(incomingLeg.speedKmh, outgoingLeg.speedKmh)
+    leg !== null &&
+    (leg.speedKmh > CONTRADICTION_FACTOR * Math.max(speedKmh, otherSpeedKmh) ||
+      leg.speedKmh < Math.min(speedKmh, otherSpeedKmh) / CONTRADICTION_FACTOR)
   );
 }
 
@@ -125,12 +126,25 @@ export function createSpeedEstimator(): SpeedEstimator {
     return netSpeedKmh < MIN_MOVING_SPEED_KMH ? 0 : null;
   }
 
+  /** One of several consecutive speeds, typically zeros, that steady travel contradicts. */
+  function isStuck(
+    speedKmh: number,
+    { fix, incomingLeg, outgoingLeg, nextSpeedKmh }: AcceptedFix,
+  ): boolean {
+    return (
+      contradictsLeg(incomingLeg, speedKmh) &&
+      isTravelling(fix) &&
+      (!history[history.length - 1].isSpeedReported ||
+        contradictsLeg(outgoingLeg, speedKmh, nextSpeedKmh ?? speedKmh))
+    );
+  }
+
   function isFault(speedKmh: number, accepted: AcceptedFix): boolean {
     const previousSpeedKmh =
       history[history.length - 1]?.point.speedKmh ?? null;
     return (
       isSpike(speedKmh, previousSpeedKmh, accepted) ||
-      (contradictsLegs(speedKmh, accepted) && isTravelling(accepted.fix))
+      isStuck(speedKmh, accepted)
     );
   }
 

@@ -1,3 +1,4 @@
+import { median } from 'es-toolkit/math';
 import Papa from 'papaparse';
 
 import type { Fix } from '../../src/core/interfaces/location.interface';
@@ -61,10 +62,13 @@ function createRow(
 }
 
 function parseRows(text: string, requiredColumns: string[]): CsvRow[] {
-  const { data, errors, meta } = Papa.parse<string[]>(text, {
-    delimiter:
-      /^.*timestamp.ms.*$/im.exec(text)?.[0].match(/[,;\t]/)?.[0] ?? ',',
-  });
+  const { data, errors, meta } = Papa.parse<string[]>(
+    text.replace(/\r\n?/g, '\n'),
+    {
+      delimiter:
+        /^.*timestamp.ms.*$/im.exec(text)?.[0].match(/[,;\t]/)?.[0] ?? ',',
+    },
+  );
   if (errors.length > 0) {
     throw new Error(`line ${(errors[0].row ?? 0) + 1}: ${errors[0].message}`);
   }
@@ -96,6 +100,25 @@ function parseRows(text: string, requiredColumns: string[]): CsvRow[] {
   return rows;
 }
 
+/** Catches timestamps in seconds or microseconds, which would otherwise score as an empty trip. */
+function checkTimestampUnit(
+  rows: readonly { timestampMs: number }[],
+  minIntervalMs: number,
+  maxIntervalMs: number,
+): void {
+  const intervalMs = median(
+    rows
+      .slice(1)
+      .map((row, index) => row.timestampMs - rows[index].timestampMs)
+      .filter(differenceMs => differenceMs !== 0),
+  );
+  if (intervalMs < minIntervalMs || intervalMs > maxIntervalMs) {
+    throw new Error(
+      `timestamp_ms changes by ${intervalMs} a row, expected ${minIntervalMs} to ${maxIntervalMs}; timestamps must be ascending milliseconds`,
+    );
+  }
+}
+
 /** A row without a position is a moment without a fix, and is skipped. */
 export function parseFixes(text: string): Fix[] {
   const fixes = parseRows(text, [
@@ -122,25 +145,30 @@ export function parseFixes(text: string): Fix[] {
   if (fixes.length === 0) {
     throw new Error('no row has both a latitude and a longitude');
   }
+  checkTimestampUnit(fixes, 20, 900_000);
   return fixes;
 }
 
 export function parseMotionSamples(text: string): MotionSample[] {
-  return parseRows(text, ['timestamp_ms', 'accel_x', 'accel_y', 'accel_z']).map(
-    row => {
-      const x = row.getOptionalNumber('gyro_x');
-      const y = row.getOptionalNumber('gyro_y');
-      const z = row.getOptionalNumber('gyro_z');
-      return {
-        timestampMs: row.getNumber('timestamp_ms'),
-        acceleration: {
-          x: row.getNumber('accel_x'),
-          y: row.getNumber('accel_y'),
-          z: row.getNumber('accel_z'),
-        },
-        rotationRate:
-          x === null || y === null || z === null ? null : { x, y, z },
-      };
-    },
-  );
+  const samples = parseRows(text, [
+    'timestamp_ms',
+    'accel_x',
+    'accel_y',
+    'accel_z',
+  ]).map(row => {
+    const x = row.getOptionalNumber('gyro_x');
+    const y = row.getOptionalNumber('gyro_y');
+    const z = row.getOptionalNumber('gyro_z');
+    return {
+      timestampMs: row.getNumber('timestamp_ms'),
+      acceleration: {
+        x: row.getNumber('accel_x'),
+        y: row.getNumber('accel_y'),
+        z: row.getNumber('accel_z'),
+      },
+      rotationRate: x === null || y === null || z === null ? null : { x, y, z },
+    };
+  });
+  checkTimestampUnit(samples, 1.5, 1_000);
+  return samples;
 }

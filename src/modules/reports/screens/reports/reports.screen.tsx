@@ -16,12 +16,12 @@ const PERIOD_OPTIONS = [
 ] as const;
 
 export function ReportsScreen(): ReactElement {
-  const { selection, reportQuery, baseline, isCurrentPeriod } =
+  const { selection, reportQuery, baseline, isCurrentPeriod, exportAction } =
     useReportsViewModel();
   const { kind } = selection.period;
 
   return (
-    <Screen title="Reports">
+    <Screen title="Reports" actions={[exportAction]}>
       <SegmentedControl
         options={PERIOD_OPTIONS}
         value={kind}

@@ -1,6 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import type { IconButtonProps } from '../../../../shared/components';
 import { useToday } from '../../../../shared/hooks/use-today.hook';
+import { useExportTripsAction } from '../../../history/hooks/use-export-trips-action.hook';
 import {
   type PeriodSelection,
   usePeriodSelection,
@@ -18,6 +20,7 @@ interface ReportsViewModel {
   reportQuery: UseQueryResult<Report>;
   baseline: string;
   isCurrentPeriod: boolean;
+  exportAction: IconButtonProps;
 }
 
 export function useReportsViewModel(): ReportsViewModel {
@@ -29,5 +32,9 @@ export function useReportsViewModel(): ReportsViewModel {
     reportQuery: useReport(period, getPreviousPeriod(period)),
     baseline: formatBaseline(period, today),
     isCurrentPeriod: includesDate(period, today),
+    exportAction: useExportTripsAction({
+      fromDate: period.fromDate,
+      toDate: period.toDate,
+    }),
   };
 }

@@ -15,7 +15,9 @@ body {
 #root[data-message]::before {
   content: attr(data-message);
   margin: auto;
+  padding: 24px;
   color: GrayText;
+  text-align: center;
   animation: fade-in 0.3s 0.5s both;
 }
 
@@ -80,4 +82,9 @@ body {
   color: #f1f5f9;
   font: 16px Roboto;
   cursor: pointer;
+}
+
+/* React Navigation asks for the desktop's system font in a browser. */
+[style*='system-ui'] {
+  font-family: Roboto, sans-serif !important;
 }

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import concurrently from 'concurrently';
+import concurrently, { type CloseEvent } from 'concurrently';
 
 import { getLoopbackUrl, type Ports } from './ports';
 import { createServerEnvironment, findPython, prepareDatabase, PROJECT_DIRECTORY, SERVER_DIRECTORY } from './python';
@@ -40,7 +40,7 @@ async function listCeleryModules(redisUrl: string): Promise<Record<string, strin
   };
 }
 
-/** Runs the server's processes and the preview until a signal stops them. */
+/** Runs the server's processes and the preview until one fails or a signal stops them. */
 export async function runStack({ ports, host, variables, shouldWatch, onReady }: StackOptions): Promise<void> {
   await assertPortsFree(ports);
   const python = findPython();
@@ -51,7 +51,7 @@ export async function runStack({ ports, host, variables, shouldWatch, onReady }:
   });
   prepareDatabase(python, env);
 
-  const gunicorn = `gunicorn --log-level warning --graceful-timeout 1 ${shouldWatch ? '--reload' : ''}`;
+  const gunicorn = `gunicorn --log-level warning --graceful-timeout 1 --no-control-socket ${shouldWatch ? '--reload' : ''}`;
   const pythonModules = {
     api: `${gunicorn} --bind ${host}:${ports.api} --threads 16 clearmile.wsgi:app`,
     relay: `${gunicorn} --bind ${host}:${ports.relay} --worker-class gevent "clearmile.live.relay.app:create_relay_app()"`,
@@ -73,12 +73,15 @@ export async function runStack({ ports, host, variables, shouldWatch, onReady }:
  env: { PREVIEW_API_URL: getLoopbackUrl(ports.api), PREVIEW_RELAY_URL: getLoopbackUrl(ports.relay) },
       },
     ],
-    { prefix: 'name', prefixColors: ['auto'], padPrefix: true },
+    { prefix: 'name', prefixColors: ['auto'], padPrefix: true, killOthersOn: ['failure'] },
   );
 
   const exit = new AbortController();
-  const completion = result.catch(() => {
-    throw new Error('A process exited with an error. Its output is above.');
+  const completion = result.catch(([firstExit]: CloseEvent[]) => {
+    // The exitCode of a process that a signal stopped is the signal's name.
+    if (!firstExit.killed && Number(firstExit.exitCode) > 0) {
+      throw new Error(`${firstExit.command.name} exited with code ${firstExit.exitCode}. Its output is above.`);
+    }
   });
   completion.then(() => exit.abort(), error => exit.abort(error));
   try {

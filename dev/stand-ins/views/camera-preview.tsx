@@ -1,15 +1,15 @@
 import { type FC, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
-import type { Clock } from '../../../src/core/interfaces/clock.interface';
 import type { CameraPreviewProps } from '../../../src/core/interfaces/views.interface';
 import type { FakeCamera } from '../../../test/fakes/camera.fake';
 import type { Drive } from '../drive';
+import type { ReplayClock } from '../replay-clock';
 import { drawRoadScene } from '../road-scene';
 
 export function createCameraPreview(
   camera: FakeCamera,
-  clock: Clock,
+  clock: ReplayClock,
   drive: Drive,
 ): FC<CameraPreviewProps> {
   return function CameraPreview({ style }) {
@@ -31,7 +31,7 @@ export function createCameraPreview(
           canvas.clientWidth,
           canvas.clientHeight,
         ]);
-        if (key === drawnKey) {
+        if (key === drawnKey || clock.getSpeed() === Infinity) {
           return;
         }
         drawnKey = key;

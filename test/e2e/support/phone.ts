@@ -49,7 +49,7 @@ function createRemoteControls(page: Page): RemoteControls {
 
 export function createPhone(page: Page): Phone {
   const controls = createRemoteControls(page);
-  const stopButton = page.getByRole('button', { name: /^Stop( recording)?$/ });
+  const stopButton = page.getByRole('button', { name: 'Stop', exact: true });
 
   async function waitForLaunch(): Promise<void> {
     await page.waitForFunction(() => window.phone !== undefined, null, {
@@ -113,7 +113,10 @@ export function createPhone(page: Page): Phone {
     driveVehicle: durationS => controls.advanceTime(durationS * 1000),
     async stopRecording() {
       await stopButton.click();
-      await expect(stopButton).toBeHidden();
+      // The label of Stop changes while the trip is saved, so it does not show that the screen has closed.
+      await expect(
+        page.getByRole('button', { name: 'Save clip' }),
+      ).toBeHidden();
     },
     async recordTrip({ routeId, durationS = 120 } = {}) {
       await phone.startRecording(routeId);

@@ -1,9 +1,10 @@
 """The JSON error format of every failed request."""
 
 from collections.abc import Iterator
+from contextlib import suppress
 from typing import Any
 
-from flask import Flask, Response, jsonify, request
+from flask import Flask, Response, current_app, jsonify, request
 from marshmallow import fields
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge, UnprocessableEntity
 
@@ -91,7 +92,23 @@ def handle_http_error(error: HTTPException) -> Response:
     return response
 
 
+def discard_unread_body(response: Response) -> Response:
+    """Read the rest of a refused request's body, unless it is over MAX_CONTENT_LENGTH.
+
+    Otherwise the sender's write fails first, and nginx answers 502 instead of `response`.
+    """
+    body_size_bytes = request.content_length or 0
+    if (
+        response.status_code >= 400
+        and 0 < body_size_bytes <= current_app.config["MAX_CONTENT_LENGTH"]
+    ):
+        with suppress(HTTPException):
+            request.stream.read()
+    return response
+
+
 def register_error_handlers(app: Flask) -> None:
+    app.after_request(discard_unread_body)
     app.register_error_handler(ApiError, build_error_response)
     app.register_error_handler(UnprocessableEntity, handle_validation_error)
     app.register_error_handler(RequestEntityTooLarge, handle_oversized_request)

@@ -1,3 +1,4 @@
+from io import BytesIO
 from unittest.mock import Mock
 
 import pytest
@@ -45,3 +46,11 @@ def test_nested_field_errors_get_dotted_paths():
     messages = {"events": {0: {"type": ["Invalid."]}}}
 
     assert dict(flatten_field_errors(messages)) == {"events.0.type": ["Invalid."]}
+
+
+def test_body_of_a_refused_request_is_read_to_its_end(client):
+    body = BytesIO(bytes(100_000))
+
+    response = client.post("/account/deletion", input_stream=body)
+
+    assert (response.status_code, body.tell()) == (401, 100_000)

@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useObservable } from '../../../core/state/use-observable.hook';
-import { OverlayPill } from '../../../shared/components';
+import { OverlayPill, Touchable } from '../../../shared/components';
+import { SIZE } from '../../../shared/theme';
 import { useUnitFormatter } from '../../preferences/hooks/use-unit-formatter.hook';
 import { useLiveServices } from '../live.context';
 import { describeViewers } from '../utils/broadcast-description.util';
+import { ViewersSheet } from './viewers-sheet.component';
 
-/** Who is watching, the data sent so far, or why the broadcast stopped. */
-export function BroadcastStatus(): ReactElement | null {
+function BroadcastPill({ onPress }: { onPress(): void }): ReactElement | null {
   const state = useObservable(useLiveServices().broadcast.state);
   const { formatBytes } = useUnitFormatter();
 
@@ -33,15 +35,37 @@ export function BroadcastStatus(): ReactElement | null {
       );
     case 'live':
       return (
-        <OverlayPill
-          icon={state.viewerNames.length > 0 ? 'eye' : 'radio'}
-          iconColor="danger"
-          label={
-            state.sentBytes > 0
-              ? `${describeViewers(state)} · ${formatBytes(state.sentBytes)} sent`
-              : describeViewers(state)
-          }
-        />
+        <Touchable
+          accessibilityHint="Opens your viewers"
+          onPress={onPress}
+          style={styles.target}
+        >
+          <OverlayPill
+            accessible={false}
+            icon={state.viewerNames.length > 0 ? 'eye' : 'radio'}
+            iconColor="danger"
+            label={
+              state.sentBytes > 0
+                ? `${describeViewers(state)} · ${formatBytes(state.sentBytes)} sent`
+                : describeViewers(state)
+            }
+          />
+        </Touchable>
       );
   }
 }
+
+/** Who is watching, the data sent so far, or why the broadcast stopped. */
+export function BroadcastStatus(): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <BroadcastPill onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && <ViewersSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { maxWidth: '100%', minHeight: SIZE.drivingTouchTarget },
+});

@@ -9,7 +9,7 @@ export function describeViewers({
     case 0:
       return hasAcceptedViewers
         ? 'Nobody is watching'
-        : 'No viewers yet. Invite one after your trip';
+        : 'No viewers yet. Invite one';
     case 1:
       return `${firstName} is watching`;
     case 2:

@@ -8,11 +8,10 @@ import {
   LoadingState,
   Screen,
 } from '../../../../shared/components';
-import { useUnitFormatter } from '../../../preferences/hooks/use-unit-formatter.hook';
 import { DriverSheet } from '../../components/driver-sheet.component';
 import { InviteSheet } from '../../components/invite-sheet.component';
 import { RemoveLinkSheet } from '../../components/remove-link-sheet.component';
-import { FULL_QUALITY_BYTES_PER_MINUTE } from '../../constants/stream.constant';
+import { useDataUseNote } from '../../hooks/use-data-use-note.hook';
 import { LinkSections } from './link-sections.component';
 import { styles } from './live.style';
 import { useLiveViewModel } from './live.view-model';
@@ -31,7 +30,7 @@ const REFRESH_FAILURE_TEXTS = {
 export function LiveScreen(): ReactElement {
   const viewModel = useLiveViewModel();
   const { user, links, refreshFailure, sheet, closeSheet } = viewModel;
-  const { formatBytes } = useUnitFormatter();
+  const dataUseNote = useDataUseNote();
   const failure = refreshFailure && REFRESH_FAILURE_TEXTS[refreshFailure];
 
   return (
@@ -72,7 +71,7 @@ export function LiveScreen(): ReactElement {
             They never see your trips.
           </AppText>
           <AppText variant="caption" align="center">
-            {`Streaming or watching uses about ${formatBytes(FULL_QUALITY_BYTES_PER_MINUTE)} of mobile data a minute. No video is sent while nobody watches.`}
+            {dataUseNote}
           </AppText>
         </View>
       )}

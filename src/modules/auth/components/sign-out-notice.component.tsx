@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { Banner, ConfirmSheet, showToast } from '../../../shared/components';
+import { Banner, ConfirmSheet } from '../../../shared/components';
 import { useAuthServices } from '../auth.context';
 import { useEndedSession } from '../hooks/use-ended-session.hook';
 import type { User } from '../interfaces/session.interface';
+import { showWipeResult } from './wipe-toast.util';
 
 /** Explains a sign-out that the driver did not ask for. */
 export function SignOutNotice(): ReactElement | null {
@@ -27,8 +28,7 @@ function DeletedAccountNotice({ user }: { user: User }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const wipe = useMutation({
     mutationFn: () => session.wipeAccount(user.id),
-    onSuccess: () => showToast('Trips and video erased'),
-    onError: () => showToast('Reopen Clearmile to finish erasing.', 'error'),
+    onSuccess: showWipeResult,
   });
   return (
     <>

@@ -13,3 +13,8 @@ export type SessionState =
   | { status: 'loading' }
   | { status: 'signedOut'; endedSession: EndedSession | null }
   | { status: 'signedIn'; user: User };
+
+export interface WipeResult {
+  /** When false, the next launch deletes the remaining local data. */
+  isWipeComplete: boolean;
+}

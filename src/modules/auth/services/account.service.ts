@@ -1,6 +1,6 @@
 import { toApiError } from '../../../core/api/api-error';
 import type { ApiSchemas } from '../../../core/api/api-schemas';
-import type { User } from '../interfaces/session.interface';
+import type { User, WipeResult } from '../interfaces/session.interface';
 import type { AccountRepository } from '../repositories/account.repository';
 import type { AuthRepository } from '../repositories/auth.repository';
 import type { SessionService } from './session.service';
@@ -17,7 +17,7 @@ export interface AccountService {
   sendVerificationCode(): Promise<void>;
   verifyEmail(verification: ApiSchemas['EmailVerification']): Promise<User>;
   changePassword(change: ApiSchemas['PasswordChange']): Promise<void>;
-  deleteAccount(accountId: string, password: string): Promise<void>;
+  deleteAccount(accountId: string, password: string): Promise<WipeResult>;
 }
 
 interface AccountServiceDependencies {
@@ -59,7 +59,7 @@ export function createAccountService({
           throw error;
         }
       }
-      await session.wipeAccount(accountId);
+      return session.wipeAccount(accountId);
     },
   };
 }

@@ -9,6 +9,7 @@ import type {
   SessionState,
   SignOutReason,
   User,
+  WipeResult,
 } from '../interfaces/session.interface';
 import type { AuthRepository } from '../repositories/auth.repository';
 import type { SessionRepository } from '../repositories/session.repository';
@@ -34,7 +35,7 @@ export interface SessionService {
   /** Returns the function that releases the lock. */
   acquireSignOutLock(): () => void;
   /** Signs out and deletes the account's local data. */
-  wipeAccount(accountId: string): Promise<void>;
+  wipeAccount(accountId: string): Promise<WipeResult>;
 }
 
 interface SessionDependencies {
@@ -143,7 +144,9 @@ export function createSessionService({
     async wipeAccount(accountId) {
       sessionRepository.writePendingWipe(accountId);
       saveState(INITIAL_SIGNED_OUT_STATE);
-      await Promise.all([tokenRepository.deleteTokens(), finishPendingWipe()]);
+      await tokenRepository.deleteTokens().catch(reportError);
+      await finishPendingWipe().catch(reportError);
+      return { isWipeComplete: sessionRepository.readPendingWipe() === null };
     },
   };
 }

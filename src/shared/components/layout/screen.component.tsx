@@ -58,6 +58,7 @@ export function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             ref={scrollRef}
+            tabIndex={0}
             bottomOffset={FIELD_CLEARANCE + (footer ? FOOTER_HEIGHT : 0)}
             keyboardShouldPersistTaps="handled"
             style={styles.body}

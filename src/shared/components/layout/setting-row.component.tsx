@@ -19,12 +19,20 @@ function SettingLabel({
   label,
   description,
   tone = 'primary',
-}: SettingLabelProps): ReactElement {
+  value,
+}: SettingLabelProps & { value?: string }): ReactElement {
   return (
     <>
       <Icon name={icon} size={21} color={tone} />
       <View style={styles.texts}>
-        <AppText>{label}</AppText>
+        <View style={styles.labelLine}>
+          <AppText>{label}</AppText>
+          {value ? (
+            <AppText color="textMuted" numberOfLines={2}>
+              {value}
+            </AppText>
+          ) : null}
+        </View>
         {description ? (
           <AppText variant="caption">{description}</AppText>
         ) : null}
@@ -40,33 +48,17 @@ interface SettingRowProps extends SettingLabelProps {
 }
 
 export function SettingRow({
-  value,
   onPress,
   ...labelProps
 }: SettingRowProps): ReactElement {
-  const content = (
-    <>
-      <SettingLabel {...labelProps} />
-      {value ? (
-        <AppText
-          color="textMuted"
-          align="right"
-          numberOfLines={2}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      ) : null}
-    </>
-  );
   return onPress ? (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      {content}
+      <SettingLabel {...labelProps} />
       <Icon name="chevron-forward" size={18} color="textMuted" />
     </Touchable>
   ) : (
     <View accessible style={styles.row}>
-      {content}
+      <SettingLabel {...labelProps} />
     </View>
   );
 }
@@ -109,6 +101,12 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '50%' },
+  // A value that does not fit beside its label moves under it.
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.small,
+  },
   disabled: { opacity: 0.5 },
 });

@@ -102,7 +102,7 @@ def complete_upload(owner_id: UUID, segment_id: UUID, path: Path) -> UploadStatu
         segment = get_segment(owner_id, segment_id)
         if segment.backup and segment.backup.sha256 == actual_sha256:
             segment.backup.resumed_at = None
-            segment.sha256 = actual_sha256
+            segment.sha256 = segment.sha256 or actual_sha256
             set_trip_revision(segment, revision)
             return UploadStatus(segment.backup.size_bytes, segment.remote_key)
         discard_backup(segment)

@@ -1,5 +1,14 @@
 import type { SqlDriver } from '../interfaces/sqlite.interface';
 
+/** Returns a statement that drops each trigger. The sync module creates them at every launch. */
+export async function buildTriggerDrops(driver: SqlDriver): Promise<string[]> {
+  const rows = await driver.executeQuery({
+    sql: "select name from sqlite_master where type = 'trigger'",
+    params: [],
+  });
+  return rows.map(([name]) => `drop trigger "${name}"`);
+}
+
 /** Applies each migration that `PRAGMA user_version` does not count yet, one transaction each. */
 export async function applyMigrations(
   driver: SqlDriver,
@@ -21,6 +30,8 @@ export async function applyMigrations(
   await executePragma('foreign_keys = OFF');
   for (let index = appliedCount; index < migrations.length; index++) {
     const statements = [
+      // SQLite refuses to rebuild a table, or drop a column, that a trigger names.
+      ...(await buildTriggerDrops(driver)),
       ...migrations[index],
       `PRAGMA user_version = ${index + 1}`,
     ];

@@ -2,15 +2,39 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useObservable } from '../../../core/state/use-observable.hook';
-import { AppText, Icon } from '../../../shared/components';
-import { createThemedStyles, RADIUS, SPACING } from '../../../shared/theme';
+import { AppText, Icon, type IconName } from '../../../shared/components';
+import {
+  createThemedStyles,
+  RADIUS,
+  SPACING,
+  type Tone,
+} from '../../../shared/theme';
 import { EVENT_PRESENTATION } from '../../feedback/constants/event.constant';
-import type { ActiveTrip } from '../interfaces/recording.interface';
+import type {
+  ActiveTrip,
+  DriverAlert,
+} from '../interfaces/recording.interface';
 
-const INCIDENT_PRESENTATION = {
-  impact: { label: 'Impact: clip saved', icon: 'lock-closed', tone: 'warning' },
-  manual: { label: 'Clip saved', icon: 'lock-closed', tone: 'warning' },
-} as const;
+const INCIDENT_LABELS = {
+  impact: { withVideo: 'Impact: clip saved', withoutVideo: 'Impact marked' },
+  manual: { withVideo: 'Clip saved', withoutVideo: 'Moment marked' },
+};
+
+function getPresentation(alert: DriverAlert): {
+  label: string;
+  icon: IconName;
+  tone: Tone;
+} {
+  if (alert.kind === 'event') {
+    return EVENT_PRESENTATION[alert.type];
+  }
+  const { withVideo, withoutVideo } = INCIDENT_LABELS[alert.source];
+  return {
+    label: alert.hasVideo ? withVideo : withoutVideo,
+    icon: 'lock-closed',
+    tone: 'warning',
+  };
+}
 
 export function DriverAlertPill({
   trip,
@@ -23,10 +47,7 @@ export function DriverAlertPill({
     return null;
   }
 
-  const { label, icon, tone } =
-    alert.kind === 'event'
-      ? EVENT_PRESENTATION[alert.type]
-      : INCIDENT_PRESENTATION[alert.source];
+  const { label, icon, tone } = getPresentation(alert);
   return (
     <View accessible role="alert" aria-live="assertive" style={styles.pill}>
       <Icon name={icon} size={22} color={tone} />

@@ -19,12 +19,14 @@ import { selectRecordingNotice } from '../utils/recording-notice.util';
 interface NoticeBannerProps {
   trip: ActiveTrip;
   isUnsaved: boolean;
+  onOpenStorage(): void;
 }
 
 /** Says what is not working. It goes away when its cause does, and never needs a tap. */
 export function NoticeBanner({
   trip,
   isUnsaved,
+  onOpenStorage,
 }: NoticeBannerProps): ReactElement | null {
   const styles = useStyles();
   const { openSettings } = usePermissions();
@@ -38,8 +40,11 @@ export function NoticeBanner({
     return null;
   }
 
-  const { icon, tone, title, message, opensSettings } =
-    NOTICE_PRESENTATION[notice];
+  const { icon, tone, title, message, action } = NOTICE_PRESENTATION[notice];
+  const actions = {
+    settings: { label: 'Settings', onPress: openSettings },
+    storage: { label: 'Storage', onPress: onOpenStorage },
+  };
   return (
     <View role="alert" aria-live="polite" style={styles.banner}>
       <View accessible style={styles.content}>
@@ -53,14 +58,10 @@ export function NoticeBanner({
           </AppText>
         </View>
       </View>
-      {opensSettings && (
-        <Touchable
-          aria-label="Open settings"
-          onPress={openSettings}
-          style={styles.action}
-        >
+      {action && (
+        <Touchable onPress={actions[action].onPress} style={styles.action}>
           <AppText variant="label" color="onOverlay">
-            Settings
+            {actions[action].label}
           </AppText>
         </Touchable>
       )}

@@ -6,7 +6,8 @@ interface NoticePresentation {
   tone: 'warning' | 'danger' | 'primary';
   title: string;
   message: string;
-  opensSettings?: true;
+  /** A shortcut to the screen on which the cause can be removed. */
+  action?: 'settings' | 'storage';
 }
 
 export const NOTICE_PRESENTATION: Record<RecordingNotice, NoticePresentation> =
@@ -15,14 +16,15 @@ export const NOTICE_PRESENTATION: Record<RecordingNotice, NoticePresentation> =
       icon: 'alert-circle',
       tone: 'danger',
       title: "Couldn't finish saving this trip",
-      message: 'Free some space on your phone, then tap Save trip.',
+      message: 'Free some space, then tap Save trip.',
+      action: 'storage',
     },
     location_denied: {
       icon: 'location',
       tone: 'danger',
       title: 'Location access is off',
       message: "Your route isn't being recorded.",
-      opensSettings: true,
+      action: 'settings',
     },
     restarting: {
       icon: 'videocam-off',
@@ -41,7 +43,7 @@ export const NOTICE_PRESENTATION: Record<RecordingNotice, NoticePresentation> =
       tone: 'warning',
       title: 'Camera access is off',
       message: 'Recording your route without video.',
-      opensSettings: true,
+      action: 'settings',
     },
     idle: {
       icon: 'pause-circle',

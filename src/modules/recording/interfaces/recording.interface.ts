@@ -33,7 +33,7 @@ export interface TripReadouts {
 
 export type DriverAlert =
   | { kind: 'event'; type: EventType }
-  | { kind: 'incident'; source: Incident['source'] };
+  | { kind: 'incident'; source: Incident['source']; hasVideo: boolean };
 
 export type TripVehicle = Pick<Vehicle, 'id' | 'name'>;
 

@@ -14,7 +14,7 @@ const MAX_EVENT_AGE_MS = 10_000;
 export interface DriverAlerts {
   currentAlert: ReadonlyObservable<DriverAlert | null>;
   showEventAlert(event: ScoredEvent): void;
-  showIncidentAlert(source: Incident['source']): void;
+  showIncidentAlert(source: Incident['source'], hasVideo: boolean): void;
   clearExpiredAlert(nowMs: number): void;
 }
 
@@ -43,7 +43,8 @@ export function createDriverAlerts({
         showAlert({ kind: 'event', type });
       }
     },
-    showIncidentAlert: source => showAlert({ kind: 'incident', source }),
+    showIncidentAlert: (source, hasVideo) =>
+      showAlert({ kind: 'incident', source, hasVideo }),
     clearExpiredAlert(nowMs) {
       if (nowMs >= expiresAtMs) {
         currentAlert.setValue(null);

@@ -1,3 +1,5 @@
+import { once } from 'es-toolkit/function';
+
 import type { Adapters } from '../../../core/interfaces/adapters.interface';
 import type {
   Fix,
@@ -21,6 +23,7 @@ export function createLocationSupervisor(
   onFix: (fix: Fix) => void,
 ): LocationSupervisor {
   const runSerially = createSerialQueue();
+  const reportFirstError = once(crashReporter.reportError);
   let nextStartMs = 0;
   let isStopped = false;
   const options: TrackingOptions = {
@@ -43,7 +46,7 @@ export function createLocationSupervisor(
       } else if (nowMs >= nextStartMs) {
         nextStartMs = Infinity;
         runSerially(() => location.startTracking(options)).catch(error => {
-          crashReporter.reportError(error);
+          reportFirstError(error);
           nextStartMs = clock.getNowMs() + RETRY_DELAY_MS;
         });
       }

@@ -1,3 +1,5 @@
+import { keyBy } from 'es-toolkit/array';
+
 import { executeBatch } from '../../../core/database/database';
 import type { Trip } from '../../../core/database/schema';
 import {
@@ -20,7 +22,7 @@ import {
 import { finaliseTrip } from './finalisation.service';
 import { reconcileSegments } from './reconciliation.service';
 import { buildSegmentRecovery } from './segment-recovery.service';
-import { createTrackAnalyzer } from './track-analyzer.service';
+import { createTrackAnalyzer, getEventKey } from './track-analyzer.service';
 
 const RECOVERED_TRIP_KEY = 'recording.recoveredTripId';
 
@@ -44,10 +46,11 @@ async function recoverTrip(
   const { database } = dependencies;
   const analyzer = createTrackAnalyzer(trip);
   const fixes = await listFixes(database, trip.id);
-  const events = [
+  const eventVersions = [
     ...fixes.flatMap(fix => analyzer.addFix(fix).events),
     ...analyzer.finish().events,
   ];
+  const events = Object.values(keyBy(eventVersions, getEventKey));
   const incidents = await listIncidents(database, trip.id);
   await executeBatch(database, [
     ...events.map(event => buildEventUpsert(database, trip.id, event)),

@@ -1,5 +1,6 @@
 import {
   createTripScorer,
+  type ScoredEvent,
   type ScorerOutput,
   type ScorerTotals,
   type ScoringOptions,
@@ -18,6 +19,11 @@ export interface TrackAnalysis extends TrackSummary {
 export interface TrackAnalyzer extends TripScorer {
   /** The cost does not depend on the number of fixes. */
   buildAnalysis(): TrackAnalysis;
+}
+
+/** An event that grows is emitted again under the same key. */
+export function getEventKey({ type, timestampMs }: ScoredEvent): string {
+  return `${type}:${timestampMs}`;
 }
 
 export function createTrackAnalyzer(options: ScoringOptions): TrackAnalyzer {

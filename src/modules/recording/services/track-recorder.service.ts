@@ -15,6 +15,7 @@ import {
 } from '../repositories/trip.repository';
 import {
   createTrackAnalyzer,
+  getEventKey,
   type TrackAnalysis,
 } from './track-analyzer.service';
 
@@ -64,7 +65,7 @@ export function createTrackRecorder(
       );
     }
     for (const event of events) {
-      const key = `${event.type}:${event.timestampMs}`;
+      const key = getEventKey(event);
       if (!reportedEventKeys.has(key)) {
         reportedEventKeys.add(key);
         onEvent(event);

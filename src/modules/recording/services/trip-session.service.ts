@@ -89,7 +89,10 @@ export function startTripSession(
       trigger,
       hasPosition ? track.getTotals().lastPoint : null,
     );
-    alerts.showIncidentAlert(trigger.source);
+    alerts.showIncidentAlert(
+      trigger.source,
+      status.getValue().video === 'writing',
+    );
     // What follows an incident in a parked vehicle must be filmed too.
     idleTimer.resetTimer();
   }

@@ -9,7 +9,11 @@ import {
   ToggleRow,
 } from '../../../shared/components';
 import { useFailureHandler } from '../../../shared/hooks/use-failure-handler.hook';
+import { useToday } from '../../../shared/hooks/use-today.hook';
+import { formatRelativeDate } from '../../../shared/utils/date-format.util';
+import { formatClockTime } from '../../../shared/utils/time-format.util';
 import { useUnitFormatter } from '../../preferences/hooks/use-unit-formatter.hook';
+import { formatTripTitle } from '../../trips/utils/trip-title.util';
 import type { TripVideo } from '../interfaces/storage.interface';
 import { useStorageServices } from '../storage.context';
 import { describeDeletion } from '../utils/storage-text.util';
@@ -26,6 +30,7 @@ export function DeleteVideoSheet({
   onClose,
 }: DeleteVideoSheetProps): ReactElement {
   const formatter = useUnitFormatter();
+  const today = useToday();
   const { deleteTripVideo } = useStorageServices();
   const { protectedCount, uploadedCount } = summarizeVideo(segments);
   const canKeepProtected =
@@ -63,26 +68,28 @@ export function DeleteVideoSheet({
           message="This includes protected video. Export it first if you may need it as evidence."
         />
       )}
-      {(canKeepProtected || uploadedCount > 0) && (
-        <ListCard>
-          {canKeepProtected && (
-            <ToggleRow
-              icon="lock-closed-outline"
-              label="Keep protected clips"
-              value={keepsProtected}
-              onChange={setKeepsProtected}
-            />
-          )}
-          {uploadedCount > 0 && (
-            <ToggleRow
-              icon="cloud-done-outline"
-              label="Keep the cloud copy"
-              value={keepsCloudCopy}
-              onChange={setKeepsCloudCopy}
-            />
-          )}
-        </ListCard>
-      )}
+      <ListCard>
+        <ListRow
+          title={formatTripTitle(trip)}
+          subtitle={`${formatRelativeDate(trip.startDate, today)}, ${formatClockTime(trip.startedAt, trip.utcOffsetMin)} · ${formatter.formatDistance(trip.distanceM)}`}
+        />
+        {canKeepProtected && (
+          <ToggleRow
+            icon="lock-closed-outline"
+            label="Keep protected clips"
+            value={keepsProtected}
+            onChange={setKeepsProtected}
+          />
+        )}
+        {uploadedCount > 0 && (
+          <ToggleRow
+            icon="cloud-done-outline"
+            label="Keep the cloud copy"
+            value={keepsCloudCopy}
+            onChange={setKeepsCloudCopy}
+          />
+        )}
+      </ListCard>
     </ConfirmSheet>
   );
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 
 import { IconButton, type IconName, ListRow } from '../../../shared/components';
@@ -47,18 +48,23 @@ export function TripVideoRow({
   const { formatBytes } = useUnitFormatter();
   const summary = summarizeVideo(segments);
   const title = formatTripTitle(trip);
+  const protection = describeProtection(summary);
   const details = [
     formatRelativeDate(trip.startDate, today),
     formatBytes(summary.localBytes),
-    describeProtection(summary),
-    describeBackup(summary, backupActivity),
+    protection,
   ];
+  // All four parts do not fit on one line.
+  const subtitle = compact([
+    compact(details).join(' · '),
+    describeBackup(summary, backupActivity),
+  ]).join(protection ? '\n' : ' · ');
 
   return (
     <ListRow
       {...selectIcon(summary, backupActivity)}
       title={title}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={subtitle}
       onPress={onOpen}
       action={
         <IconButton

@@ -16,8 +16,11 @@ import { UsageMeter } from './usage-meter.component';
 export function UsageCard({ state }: { state: StorageState }): ReactElement {
   const { formatBytes } = useUnitFormatter();
   const { usedBytes, protectedBytes, storageLimitMb, diskSpace } = state;
+  const limitBytes = storageLimitMb * BYTES_PER_MB;
+  const isEvictionDue =
+    state.autoDelete && usedBytes > Math.max(limitBytes, protectedBytes);
   const usedSize = formatBytes(usedBytes);
-  const limitText = `of your ${formatBytes(storageLimitMb * BYTES_PER_MB)} limit`;
+  const limitText = `of your ${formatBytes(limitBytes)} limit`;
 
   return (
     <Card>
@@ -42,6 +45,11 @@ export function UsageCard({ state }: { state: StorageState }): ReactElement {
             label={`${formatBytes(usedBytes - protectedBytes)} other video`}
           />
         </BadgeGroup>
+        {isEvictionDue && (
+          <AppText variant="label" color="warning">
+            Your oldest unprotected video will be deleted when you next record.
+          </AppText>
+        )}
       </View>
       {diskSpace && (
         <View style={styles.diskGroup}>

@@ -36,7 +36,8 @@ function RecordingContent({
   const styles = useStyles();
   const { isLandscape } = useRecordingLayout();
   const insetStyles = getInsetStyles(useSafeAreaInsets(), isLandscape);
-  const { state, stopTrip, saveClip } = useRecordingViewModel(navigation);
+  const { state, stopTrip, saveClip, openStorage } =
+    useRecordingViewModel(navigation);
   if (!('trip' in state)) {
     return <View style={styles.screen} />;
   }
@@ -48,7 +49,11 @@ function RecordingContent({
       <View style={[styles.overlay, insetStyles.overlay]}>
         <View style={styles.messages}>
           <StatusPills trip={trip} />
-          <NoticeBanner trip={trip} isUnsaved={phase === 'unsaved'} />
+          <NoticeBanner
+            trip={trip}
+            isUnsaved={phase === 'unsaved'}
+            onOpenStorage={openStorage}
+          />
           {phase === 'recording' && <DriverAlertPill trip={trip} />}
           <BroadcastStatus />
         </View>

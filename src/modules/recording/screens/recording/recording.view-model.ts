@@ -11,6 +11,7 @@ interface RecordingViewModel {
   state: RecordingState;
   stopTrip(): void;
   saveClip(): void;
+  openStorage(): void;
 }
 
 export function useRecordingViewModel(
@@ -40,5 +41,10 @@ export function useRecordingViewModel(
     }
   }, [state, navigation]);
 
-  return { state, stopTrip: recorder.stopTrip, saveClip: recorder.saveClip };
+  return {
+    state,
+    stopTrip: recorder.stopTrip,
+    saveClip: recorder.saveClip,
+    openStorage: () => navigation.replace('Storage'),
+  };
 }

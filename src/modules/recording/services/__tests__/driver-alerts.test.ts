@@ -61,6 +61,7 @@ describe('alerts while driving', () => {
     expect(app.getActiveTrip().alert.getValue()).toEqual({
       kind: 'incident',
       source: 'impact',
+      hasVideo: true,
     });
   });
 });

@@ -13,14 +13,15 @@ import {
 /** 100 s at 20 m/s. */
 const STEADY_TRACK = generateTrack(repeatSpeed(72, 101));
 
+/** Positions scatter by up to 12.5 m each way, and speeds by up to 5 km/h. */
 function generateParkedTrack(seed) {
   const values = fc.sample(fc.noBias(fc.integer({ min: -1_000, max: 1_000 })), {
     seed,
     numRuns: 1_800,
   });
   return generateTrack(repeatSpeed(0, 600)).map((fix, index) => ({
-    ...offsetFix(fix, values[index] / 200, values[600 + index] / 200),
-    speedKmh: Math.abs(values[1_200 + index]) / 300,
+    ...offsetFix(fix, values[index] / 80, values[600 + index] / 80),
+    speedKmh: Math.abs(values[1_200 + index]) / 190,
   }));
 }
 
@@ -59,6 +60,15 @@ describe('distance', () => {
       distanceM: expect.closeTo(replayTrip(fixes).distanceM),
       events: [],
     });
+  });
+
+  it('keeps a gap that starts and ends at a standstill', () => {
+    const fixes = generateTrack([0, 0, ...repeatSpeed(36, 100), 0]).toSpliced(
+      2,
+      100,
+    );
+
+    expect(replayTrip(fixes).distanceM).toBeCloseTo(1_000);
   });
 
   it('keeps a crawl at walking pace', () => {
@@ -165,6 +175,19 @@ describe('totals', () => {
 
     expect(replayTrip(fixes).lastMovementMs).toBe(TEST_START_MS + 2_000);
   });
+
+  it.each([
+    [65, 65],
+    [0, 72],
+  ])(
+    'show a newest speed of %d km/h after 72 as %d',
+    (reportedKmh, expected) => {
+      expect(
+        replayTrip(overrideSpeeds(STEADY_TRACK, 100, [reportedKmh]))
+          .currentSpeedKmh,
+      ).toBe(expected);
+    },
+  );
 
   it('have no current speed while fixes are inaccurate', () => {
     expect(

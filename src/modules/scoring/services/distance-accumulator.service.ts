@@ -1,14 +1,19 @@
 import { calculateDistanceM } from '../../../shared/utils/geo.util';
 import { MIN_MOVING_SPEED_KMH } from '../constants/scoring.constant';
 import type { RoutePoint } from '../interfaces/scoring.interface';
-import type { AcceptedFix } from '../interfaces/track.interface';
+import type { AcceptedFix, TrackSample } from '../interfaces/track.interface';
 
 /** Fixes of a parked vehicle stay within this distance of where it stopped. */
 const DRIFT_RADIUS_M = 40;
+const MIN_OUTSIDE_FIX_COUNT = 3;
+/** Not even one fix drifts this far: the vehicle moved during a gap. */
+const MAX_EXCURSION_M = 250;
+/** Moving off takes more evidence than continuing to move. */
+const MIN_DEPARTURE_SPEED_KMH = 7;
 
 interface DistanceAccumulator {
-  /** Returns the distance that `point` adds: 0 while the vehicle is stationary. */
-  measureAddedDistanceM(point: RoutePoint, accepted: AcceptedFix): number;
+  /** Returns the distance that `sample` adds: 0 while the vehicle is stationary. */
+  measureAddedDistanceM(sample: TrackSample, accepted: AcceptedFix): number;
 }
 
 /**
@@ -17,37 +22,39 @@ interface DistanceAccumulator {
  */
 export function createDistanceAccumulator(): DistanceAccumulator {
   let lastCounted: RoutePoint | null = null;
-  let previous: RoutePoint | null = null;
-  let wasOutsideRadius = false;
+  let previousSpeedKmh = 0;
+  let isMoving = false;
+  let outsideFixCount = 0;
 
   function measureAddedDistanceM(
-    point: RoutePoint,
+    { point, isSpeedReported }: TrackSample,
     { incomingLeg, nextSpeedKmh }: AcceptedFix,
   ): number {
-    const isAdjacent = lastCounted === previous;
+    const speedKmh = point.speedKmh ?? 0;
     const meanSpeedKmh =
-      ((previous?.speedKmh ?? 0) +
-        (point.speedKmh ?? 0) +
-        (nextSpeedKmh ?? 0)) /
-      3;
-    previous = point;
+      (previousSpeedKmh + speedKmh + (nextSpeedKmh ?? speedKmh)) / 3;
+    previousSpeedKmh = speedKmh;
     if (!lastCounted || !incomingLeg) {
       lastCounted = point;
       return 0;
     }
 
-    const distanceM = isAdjacent
+    const distanceM = isMoving
       ? incomingLeg.distanceM
       : calculateDistanceM(lastCounted, point);
-    const isOutsideRadius = distanceM > DRIFT_RADIUS_M;
-    const hasMoved =
-      meanSpeedKmh >= MIN_MOVING_SPEED_KMH ||
-      (isOutsideRadius && wasOutsideRadius);
-    wasOutsideRadius = isOutsideRadius && !hasMoved;
-    if (!hasMoved) {
+    outsideFixCount = distanceM > DRIFT_RADIUS_M ? outsideFixCount + 1 : 0;
+    const hasMovingSpeed = isMoving
+      ? meanSpeedKmh >= MIN_MOVING_SPEED_KMH
+      : isSpeedReported && meanSpeedKmh >= MIN_DEPARTURE_SPEED_KMH;
+    isMoving =
+      hasMovingSpeed ||
+      outsideFixCount >= MIN_OUTSIDE_FIX_COUNT ||
+      distanceM > MAX_EXCURSION_M;
+    if (!isMoving) {
       return 0;
     }
     lastCounted = point;
+    outsideFixCount = 0;
     return distanceM;
   }
 

@@ -12,6 +12,7 @@ const STEP_MS = 1_000;
 const SUSTAINED_STEP_MS = 2_000;
 /** A step is judged by the 4 s before it and the one sample after it. */
 const WINDOW_MS = 6_500;
+const MIN_STEADY_STEP_COUNT = 6;
 const MAX_STEADY_RATE_KMH_PER_S = 2;
 /** 3 s, plus an allowance for jitter in the fix interval. */
 const MERGE_WINDOW_MS = 3_250;
@@ -46,12 +47,15 @@ export function createHarshEventDetector(
 
     // Positions cannot check a speed that was derived from them.
     if (!step.isSpeedReported) {
-      return windowSteps.every(
-        other =>
-          other !== null &&
-          (Math.abs(other.rateKmhPerS) <= MAX_STEADY_RATE_KMH_PER_S ||
-            direction * other.rateKmhPerS > minRateKmhPerS) &&
-          other.mismatchKmh === 0,
+      return (
+        windowSteps.length >= MIN_STEADY_STEP_COUNT &&
+        windowSteps.every(
+          other =>
+            other !== null &&
+            (Math.abs(other.rateKmhPerS) <= MAX_STEADY_RATE_KMH_PER_S ||
+              direction * other.rateKmhPerS > minRateKmhPerS) &&
+            other.mismatchKmh === 0,
+        )
       );
     }
 

@@ -12,9 +12,9 @@ import type {
 import { calculateSpeedKmh, getReportedSpeedKmh } from '../utils/fix.util';
 
 const TRAVEL_WINDOW_MS = 4_000;
-const MIN_TRAVEL_DISTANCE_M = 15;
+const MIN_TRAVEL_DISTANCE_M = 20;
 /** Displacement divided by path length. Drift doubles back; travel does not. */
-const MIN_TRAVEL_STRAIGHTNESS = 0.85;
+const MIN_TRAVEL_STRAIGHTNESS = 0.9;
 /** A reported speed this many times above or below that of the positions is wrong. */
 const CONTRADICTION_FACTOR = 2.5;
 const MIN_SPIKE_KMH = 8;
@@ -23,6 +23,8 @@ const IMPOSSIBLE_SPIKE_KMH = 45;
 
 interface SpeedEstimator {
   estimateSample(accepted: AcceptedFix): TrackSample;
+  /** The speed to display for the newest `fix`, which no later fix has confirmed yet. */
+  estimateLiveSpeedKmh(fix: Fix): number | null;
 }
 
 function calculateMedian(a: number, b: number, c: number): number {
@@ -180,5 +182,22 @@ export function createSpeedEstimator(): SpeedEstimator {
     return sample;
   }
 
-  return { estimateSample };
+  function estimateLiveSpeedKmh(fix: Fix): number | null {
+    const reportedKmh = getReportedSpeedKmh(fix);
+    const latest = history[history.length - 1];
+    if (
+      !latest ||
+      latest.point.speedKmh === null ||
+      fix.timestampMs - latest.point.timestampMs > MAX_FIX_INTERVAL_MS
+    ) {
+      return reportedKmh;
+    }
+    const isPlausible =
+      latest.isSpeedReported &&
+      reportedKmh !== null &&
+      Math.abs(reportedKmh - latest.point.speedKmh) <= IMPOSSIBLE_SPIKE_KMH;
+    return isPlausible ? reportedKmh : latest.point.speedKmh;
+  }
+
+  return { estimateSample, estimateLiveSpeedKmh };
 }

@@ -14,7 +14,7 @@ import type {
   AcceptedFix,
   PointWithSpeed,
 } from '../interfaces/track.interface';
-import { getReportedSpeedKmh, hasSpeed, isUsableFix } from '../utils/fix.util';
+import { hasSpeed, isUsableFix } from '../utils/fix.util';
 import { calculateThresholds } from '../utils/threshold.util';
 import { calculateMagnitude } from '../utils/vector.util';
 import { createDistanceAccumulator } from './distance-accumulator.service';
@@ -91,7 +91,7 @@ export function createTripScorer(options: ScoringOptions): TripScorer {
     totals.lastPoint = point;
 
     const addedDistanceM = distanceAccumulator.measureAddedDistanceM(
-      point,
+      sample,
       accepted,
     );
     if (addedDistanceM > 0) {
@@ -128,8 +128,7 @@ export function createTripScorer(options: ScoringOptions): TripScorer {
   function addFix(fix: Fix): ScorerOutput {
     if (isUsableFix(fix)) {
       positionFilter.addFix(fix);
-      totals.currentSpeedKmh =
-        getReportedSpeedKmh(fix) ?? totals.lastPoint?.speedKmh ?? null;
+      totals.currentSpeedKmh = speedEstimator.estimateLiveSpeedKmh(fix);
     } else {
       totals.currentSpeedKmh = null;
     }

@@ -48,7 +48,7 @@ test('reports step back from an empty month to the first trip', async ({
   await expect(page.getByText('No trips this month')).toBeVisible();
 
   await phone.pressButton('Previous month');
-  await expect(page.getByText('+4 on the month before')).toBeVisible();
+  await expect(page.getByText('+4 on November')).toBeVisible();
 
   await phone.pressButton('Previous month');
   await expect(
@@ -96,7 +96,7 @@ test.describe('the Score screen', () => {
       page.getByRole('img', { name: 'Map of where hard braking repeats' }),
     ).toBeVisible();
 
-    await phone.pressButton('See the latest one');
+    await phone.pressButton(/See the latest one/);
 
     await expect(page.getByText('You braked hard from 80 km/h.')).toBeVisible();
   });

@@ -26,7 +26,10 @@ export function DrivingScoreCard({
 }: DrivingScoreCardProps): ReactElement {
   const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card
+      onPress={onPress}
+      style={[styles.card, isNarrow && styles.narrowCard]}
+    >
       <ScoreRing score={score} size={isNarrow ? 68 : 88} />
       <View style={styles.texts}>
         <AppText variant="caption">
@@ -47,6 +50,7 @@ export function DrivingScoreCard({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.card },
+  narrowCard: { gap: SPACING.gap, paddingRight: 4 },
   texts: { flex: 1 },
   headline: { marginBottom: 4 },
 });

@@ -24,14 +24,14 @@ export function EventBreakdown({
                 aria-hidden
                 variant="bodySmall"
                 color="text"
-                style={styles.column}
+                style={styles.label}
               >
                 {label}
               </AppText>
               <Meter
                 label={`${label}: ${eventCount}`}
                 segments={[{ fraction: eventCount / maxCount, color: tone }]}
-                style={styles.column}
+                style={styles.meter}
               />
               <AppText
                 aria-hidden
@@ -52,6 +52,7 @@ export function EventBreakdown({
 const styles = StyleSheet.create({
   rows: { gap: 6 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
-  column: { flex: 1 },
+  label: { flex: 1, minWidth: 112 },
+  meter: { flex: 1 },
   count: { minWidth: 26, fontSize: 14 },
 });

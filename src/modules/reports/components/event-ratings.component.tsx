@@ -27,20 +27,19 @@ export function EventRatings({
       {summaries.map(({ type, eventCount, pointsLost }) => {
         const { label, icon, tone } = EVENT_PRESENTATION[type];
         const rating = ratePointsLost(pointsLost, distanceM);
-        const rate = rating
-          ? ` · ${formatter.formatRate(calculateRatePer100Km(eventCount, distanceM))}`
-          : '';
+        // No-break spaces keep the rate on one line.
+        const rate = formatter
+          .formatRate(calculateRatePer100Km(eventCount, distanceM))
+          .replace(/ /g, '\u00a0');
+        const count =
+          eventCount === 0 ? 'None' : formatCount(eventCount, 'time');
         return (
           <ListRow
             key={type}
             icon={icon}
             tone={tone}
             title={label}
-            subtitle={
-              eventCount === 0
-                ? 'None'
-                : `${formatCount(eventCount, 'time')}${rate}`
-            }
+            subtitle={rating && eventCount > 0 ? `${count} · ${rate}` : count}
             trailing={rating && <Badge {...rating} />}
           />
         );

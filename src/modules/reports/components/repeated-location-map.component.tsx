@@ -7,7 +7,7 @@ import { IconMarker } from '../../../shared/map/map-markers.component';
 import { RouteMap } from '../../../shared/map/route-map.component';
 import { EVENT_PRESENTATION } from '../../feedback/constants/event.constant';
 import { usePreferences } from '../../preferences/hooks/use-preferences.hook';
-import { useRouteExcerpt } from '../hooks/use-route-excerpt.hook';
+import { useEventTrip } from '../hooks/use-event-trip.hook';
 import type { ReportEvent } from '../interfaces/report.interface';
 
 /** Shows where `event`, the latest at its location, happened, and links to that moment of its trip. */
@@ -18,7 +18,7 @@ export function RepeatedLocationMap({
 }): ReactElement {
   const navigation = useNavigation();
   const { units } = usePreferences();
-  const route = useRouteExcerpt(event);
+  const { route, tripDescription } = useEventTrip(event);
   const { label, icon, tone } = EVENT_PRESENTATION[event.type];
   const markers = useMemo(
     () => [
@@ -47,6 +47,7 @@ export function RepeatedLocationMap({
       <SettingRow
         icon="play-circle-outline"
         label="See the latest one"
+        description={tripDescription}
         onPress={() =>
           navigation.navigate('TripDetail', {
             tripId: event.tripId,

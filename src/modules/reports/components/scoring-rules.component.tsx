@@ -16,11 +16,7 @@ export function ScoringRules(): ReactElement {
   const rules = describeEventRules(usePreferences(), formatter);
   return (
     <ListCard>
-      <CardNotes
-        notes={[
-          'Every trip starts at 100, and each of these takes points off.',
-        ]}
-      />
+      <CardNotes notes={['Every trip starts at 100 and loses points for:']} />
       {EVENT_TYPES.map(type => {
         const { label, icon, tone } = EVENT_PRESENTATION[type];
         return (

@@ -39,7 +39,7 @@ const LEGEND_STATUSES: DayStatus[] = [
   'passed',
   'failed',
 ];
-const STREAK_RULE = `A streak counts days in a row on which every trip scored ${MIN_STREAK_SCORE} or more. A day off the road ends it, and never lowers your score.`;
+const STREAK_RULE = `A streak counts days in a row on which every trip scored ${MIN_STREAK_SCORE} or more. A day off the road ends it, but never lowers your score.`;
 
 function createStreakStat(label: string, streak: Streak | null): Stat {
   const dayCount = streak?.dayCount ?? 0;

@@ -19,5 +19,5 @@ export function describePreviousTotals(
     formatDuration(totals.durationS),
     formatCount(totals.tripCount, 'trip'),
   ];
-  return `${upperFirst(baseline)}: ${figures.join(' · ')}`;
+  return `${upperFirst(baseline.replace(/^the /, ''))}: ${figures.join(' · ')}`;
 }

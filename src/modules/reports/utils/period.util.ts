@@ -59,9 +59,10 @@ export function formatPeriod(
     : formatDate(fromDate, 'MMMM yyyy');
 }
 
-/** Names the period before `period`: "last week", "the month before". */
+/** Names the period before `period`: "last week", "the week before", "November". */
 export function formatBaseline(period: Period, today: LocalDate): string {
-  return includesDate(period, today)
-    ? `last ${period.kind}`
-    : `the ${period.kind} before`;
+  if (period.kind === 'month') {
+    return formatDate(getPreviousPeriod(period).fromDate, 'MMMM');
+  }
+  return includesDate(period, today) ? 'last week' : 'the week before';
 }

@@ -54,10 +54,13 @@ export function createReportTip(
         endHour,
         drivingTimeShare,
       } = insight;
-      const quantity = eventCount === totalEventCount ? 'All' : eventCount;
+      const subject =
+        eventCount === totalEventCount
+          ? `All ${formatCount(eventCount, noun)}`
+          : `${eventCount} of your ${formatCount(totalEventCount, noun)}`;
       return {
         title: `Take care ${describeTimeOfDay(startHour)}`,
-        message: `${quantity} of your ${formatCount(totalEventCount, noun)} came between ${formatHour(startHour)} and ${formatHour(endHour)}, in ${Math.round(drivingTimeShare * 100)}% of your driving time.`,
+        message: `${subject} came between ${formatHour(startHour)} and ${formatHour(endHour)}, in ${Math.round(drivingTimeShare * 100)}% of your driving time.`,
         icon: 'time-outline',
         tone: 'primary',
       };

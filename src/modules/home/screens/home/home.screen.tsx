@@ -42,7 +42,7 @@ export function HomeScreen(): ReactElement {
           <ListRow
             icon="radio-outline"
             title="Only here to watch?"
-            subtitle="You don't need a vehicle. Invitations are in Live."
+            subtitle="Open Live. You don't need a vehicle."
             hasChevron
             onPress={viewModel.openLive}
           />

@@ -11,7 +11,23 @@ import { getScoreHeadlines } from '../utils/score-headline.util';
 import { describeShortTripRule } from '../utils/scoring-limits.util';
 import { StreakEffectBadge } from './streak-badge.component';
 
-export function TripScoreCard({ trip }: { trip: Trip }): ReactElement {
+interface TripScoreCardProps {
+  trip: Trip;
+  /** A trip with a collision gets a neutral headline, whatever its score. */
+  hasImpact?: boolean;
+}
+
+function getHeadline(score: number | null, hasImpact: boolean): string {
+  if (score === null) {
+    return 'Too short to score';
+  }
+  return hasImpact ? 'Trip score' : getScoreHeadlines(score).trip;
+}
+
+export function TripScoreCard({
+  trip,
+  hasImpact = false,
+}: TripScoreCardProps): ReactElement {
   const formatter = useUnitFormatter();
   const streakEffect = useStreakEffect(trip);
 
@@ -22,9 +38,7 @@ export function TripScoreCard({ trip }: { trip: Trip }): ReactElement {
         <View style={styles.details}>
           <View style={styles.texts}>
             <AppText variant="title">
-              {trip.score === null
-                ? 'Too short to score'
-                : getScoreHeadlines(trip.score).trip}
+              {getHeadline(trip.score, hasImpact)}
             </AppText>
             <AppText variant="caption">
               {formatter.formatDistance(trip.distanceM)} ·{' '}

@@ -60,7 +60,7 @@ export const NOTICE_PRESENTATION: Record<RecordingNotice, NoticePresentation> =
     gps_lost: {
       icon: 'navigate-outline',
       tone: 'warning',
-      title: 'GPS signal lost',
+      title: 'No GPS signal',
       message: 'Video is still recording.',
     },
     audio_unavailable: {

@@ -20,6 +20,7 @@ import {
 } from './track-analyzer.service';
 
 export const GPS_TIMEOUT_MS = 5_000;
+const FIRST_FIX_TIMEOUT_MS = 30_000;
 
 interface TrackListeners {
   /** Called once per event, however often it grows. */
@@ -91,7 +92,9 @@ export function createTrackRecorder(
     getTotals: analyzer.getTotals,
     getGpsStatus(nowMs) {
       if (lastSignalMs === null) {
-        return 'searching';
+        return nowMs - trip.startedAt <= FIRST_FIX_TIMEOUT_MS
+          ? 'searching'
+          : 'lost';
       }
       return nowMs - lastSignalMs <= GPS_TIMEOUT_MS ? 'tracking' : 'lost';
     },

@@ -102,6 +102,16 @@ describe('location', () => {
     expect(app.getStatus().gps).toBe('tracking');
   });
 
+  it('reports GPS as lost when no first fix arrives within 30 s', async () => {
+    const app = await startTestRecording();
+    await app.adapters.clock.advanceTime(30_000);
+    expect(app.getStatus().gps).toBe('searching');
+
+    await app.adapters.clock.advanceTime(1_000);
+
+    expect(app.getStatus().gps).toBe('lost');
+  });
+
   it('shows no speed and continues video while GPS is lost', async () => {
     const app = await startTestRecording();
     await app.driveFor(5);

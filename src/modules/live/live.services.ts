@@ -10,11 +10,12 @@ import {
   type ViewerLinkRepository,
 } from './repositories/viewer-link.repository';
 import { createBroadcastService } from './services/broadcast.service';
+import { notifyOfBackgroundFailures } from './services/failure-notification.service';
 import type { RelayDependencies } from './services/relay-connection.service';
 import { createWatchService } from './services/watch.service';
 
 interface LiveDependencies {
-  adapters: Pick<Adapters, 'config' | 'network'>;
+  adapters: Adapters;
   api: Pick<ApiClient, 'http'>;
 }
 
@@ -33,8 +34,10 @@ export function createLiveServices(
     network: adapters.network,
     openSocket: joinToken => openSocket(adapters.config.relayUrl, joinToken),
   };
+  const broadcast = createBroadcastService(relay);
+  notifyOfBackgroundFailures(broadcast, adapters);
   return {
-    broadcast: createBroadcastService(relay),
+    broadcast,
     viewerLinks: createViewerLinkRepository(api.http),
     createWatch: () => createWatchService(relay),
   };

@@ -9,6 +9,8 @@ import { useLiveServices } from '../live.context';
 import { describeViewers } from '../utils/broadcast-description.util';
 import { ViewersSheet } from './viewers-sheet.component';
 
+const MIN_DISPLAYED_BYTES = 100_000;
+
 function BroadcastPill({ onPress }: { onPress(): void }): ReactElement | null {
   const state = useObservable(useLiveServices().broadcast.state);
   const { formatBytes } = useUnitFormatter();
@@ -43,9 +45,10 @@ function BroadcastPill({ onPress }: { onPress(): void }): ReactElement | null {
           <OverlayPill
             accessible={false}
             icon={state.viewerNames.length > 0 ? 'eye' : 'radio'}
+            trailingIcon="chevron-forward"
             iconColor="danger"
             label={
-              state.sentBytes > 0
+              state.sentBytes >= MIN_DISPLAYED_BYTES
                 ? `${describeViewers(state)} · ${formatBytes(state.sentBytes)} sent`
                 : describeViewers(state)
             }

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
-import { StatusBar, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { StatusBar, useWindowDimensions, View } from 'react-native';
+import {
+  SafeAreaView,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 
 import { useObservableSelector } from '../../../core/state/use-observable.hook';
 import { IconButton, OverlayPill } from '../../../shared/components';
@@ -21,10 +24,13 @@ export function FullScreenStream({
   const styles = useStyles();
   const speedKmh = useObservableSelector(watch.state, state => state.speedKmh);
   const { formatSpeed } = useUnitFormatter();
+  const { top, bottom } = useSafeAreaInsets();
+  // Keeps the controls on the picture in a window wider than 16:9.
+  const maxWidth = ((useWindowDimensions().height - top - bottom) * 16) / 9;
   return (
     <SafeAreaView style={styles.screen}>
       <StatusBar hidden />
-      <View style={styles.content}>
+      <View style={[styles.content, { maxWidth }]}>
         <StreamVideo watch={watch} style={styles.content} />
         {speedKmh !== null && (
           <OverlayPill
@@ -47,7 +53,7 @@ export function FullScreenStream({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.videoBackground },
-  content: { flex: 1 },
+  content: { flex: 1, alignSelf: 'center', width: '100%' },
   speedPill: { position: 'absolute', bottom: SPACING.gap, left: SPACING.gap },
   exitButton: { position: 'absolute', top: 6, right: SPACING.gap },
 }));

@@ -6,6 +6,8 @@ import { formatRelativeDate } from '../../../shared/utils/date-format.util';
 import { toLocalDate } from '../../../shared/utils/local-date.util';
 import type { ViewerLink } from '../repositories/viewer-link.repository';
 
+const LINE_BREAK_OPPORTUNITY = '\u200B';
+
 interface ViewerRowProps {
   link: ViewerLink;
   onRevoke(link: ViewerLink): void;
@@ -21,7 +23,7 @@ export function ViewerRow({ link, onRevoke }: ViewerRowProps): ReactElement {
     <ListRow
       icon={isAccepted ? 'person-outline' : 'mail-outline'}
       tone={isAccepted ? 'success' : 'warning'}
-      title={link.viewerEmail}
+      title={link.viewerEmail.replace('@', `${LINE_BREAK_OPPORTUNITY}@`)}
       subtitle={isAccepted ? 'Accepted' : `Pending · invited ${invitationDate}`}
       action={
         <TextButton

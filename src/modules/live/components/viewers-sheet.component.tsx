@@ -36,7 +36,7 @@ export function ViewersSheet({ onClose }: { onClose(): void }): ReactElement {
     <Sheet
       isOpen
       title="Your viewers"
-      message={`Park before you make changes. ${dataUseNote}`}
+      message={`${dataUseNote} Park before you make changes.`}
       onClose={onClose}
     >
       <QueryContent

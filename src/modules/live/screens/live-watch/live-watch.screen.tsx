@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 
 import type { ScreenProps } from '../../../../navigation/types';
-import { Button, EmptyState, Screen } from '../../../../shared/components';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  Screen,
+} from '../../../../shared/components';
 import { DarkThemeProvider } from '../../../../shared/theme';
 import { FullScreenStream } from '../../components/full-screen-stream.component';
 import { StreamMap } from '../../components/stream-map.component';
@@ -37,6 +42,7 @@ function LiveWatchContent(props: ScreenProps<'LiveWatch'>): ReactElement {
     canEnterFullScreen,
     isFullScreen,
     setIsFullScreen,
+    isConnectionLost,
     retryConnection,
   } = useLiveWatchViewModel(props);
   const headerProps = { title, subtitle, hasBackButton: true };
@@ -78,10 +84,21 @@ function LiveWatchContent(props: ScreenProps<'LiveWatch'>): ReactElement {
         />
       }
     >
-      {retryConnection ? (
-        <Button label="Try again" icon="refresh" onPress={retryConnection} />
+      {isConnectionLost ? (
+        <Banner
+          tone="neutral"
+          icon="information-circle-outline"
+          message={
+            retryConnection
+              ? 'Check your connection, then try again.'
+              : "The driver's phone is out of reach. If they go live again, it will play here."
+          }
+        />
       ) : (
         <StreamStats watch={watch} />
+      )}
+      {retryConnection && (
+        <Button label="Try again" icon="refresh" onPress={retryConnection} />
       )}
       <StreamMap watch={watch} />
     </Screen>

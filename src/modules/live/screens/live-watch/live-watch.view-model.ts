@@ -22,6 +22,7 @@ interface LiveWatchViewModel {
   canEnterFullScreen: boolean;
   isFullScreen: boolean;
   setIsFullScreen(isFullScreen: boolean): void;
+  isConnectionLost: boolean;
   /** Null unless the connection was lost while the driver may still be live. */
   retryConnection: (() => void) | null;
 }
@@ -39,7 +40,8 @@ export function useLiveWatchViewModel({
     frame => frame && (frame.height > frame.width ? 'portrait' : 'landscape'),
   );
   const isFinal = status === 'ended' || status === 'access_removed';
-  const isClosed = isFinal || status === 'connection_lost';
+  const isConnectionLost = status === 'connection_lost';
+  const isClosed = isFinal || isConnectionLost;
 
   // Polling after the stream has closed picks up the driver's next session.
   const link = useViewerLinks(isClosed).data?.shared.find(
@@ -90,8 +92,9 @@ export function useLiveWatchViewModel({
     canEnterFullScreen,
     isFullScreen,
     setIsFullScreen,
+    isConnectionLost,
     retryConnection:
-      status === 'connection_lost' && sessionId && link?.liveSession
+      isConnectionLost && sessionId && link?.liveSession
         ? () => watch.startWatching(sessionId)
         : null,
   };

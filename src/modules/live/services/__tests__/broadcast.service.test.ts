@@ -223,6 +223,19 @@ describe('network drop', () => {
     });
   });
 
+  it('notifies a driver in another app of the failure', async () => {
+    const { adapters, broadcast, server } = await startBroadcast();
+    adapters.appLifecycle.isForeground.setValue(false);
+    server.setReachable(false);
+
+    jest.setSystemTime(Date.now() + 30_000);
+    broadcast.updateTelemetry(FIX);
+
+    expect(adapters.notifications.displayed.getValue()).toMatchObject([
+      { title: 'Live stopped: connection lost' },
+    ]);
+  });
+
   it('opens a new socket after a change from Wi-Fi to mobile data', async () => {
     const { adapters, server } = await startBroadcast();
 

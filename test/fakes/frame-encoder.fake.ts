@@ -5,7 +5,7 @@ import type {
 } from '../../src/core/interfaces/camera.interface';
 
 /** One frame of a 30 fps camera. */
-export const ENCODE_DURATION_MS = 33;
+const ENCODE_DURATION_MS = 33;
 
 // Measured on motorway footage at 10 fps: 1,065 kbit/s for 640×360 at quality 50, and 535 kbit/s
 // for 480×270 at quality 30. Lower qualities are assumed to be no smaller.

@@ -111,6 +111,22 @@ test('a lower reading is saved only after confirmation', async ({
   await expect(page.getByRole('heading', { name: '15.7 km' })).toBeVisible();
 });
 
+test('a tap outside the reading sheet asks before discarding typed text', async ({
+  phone,
+  page,
+}) => {
+  await phone.launchSignedIn({ rows: buildRows() });
+  await openVehicleDetail(phone);
+  await phone.pressButton('Add a reading');
+  await getField(page, 'Odometer').fill('50100');
+
+  await page.getByRole('button', { name: 'Back' }).click({ force: true });
+
+  await expect(
+    page.getByRole('dialog', { name: 'Discard changes?' }),
+  ).toBeVisible();
+});
+
 test('correcting a reading corrects the total after later trips', async ({
   phone,
   page,

@@ -37,7 +37,7 @@ interface ChipGroupProps extends PropsWithChildren {
   /** Accessible name. */
   label: string;
   role?: 'group' | 'radiogroup';
-  /** Lays the chips out in a grid of equal widths. */
+  /** Lays the chips out in a grid. A chip too wide for its column takes more. */
   columnCount?: number;
 }
 
@@ -57,7 +57,7 @@ export function ChipGroup({
               style={[
                 styles.cell,
                 columnCount
-                  ? { width: `${FULL_ROW_PERCENT / columnCount}%` }
+                  ? { minWidth: `${FULL_ROW_PERCENT / columnCount}%` }
                   : null,
               ]}
             >

@@ -1,5 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import {
+  type AccessibilityProps,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { SIZE, SPACING, type Tone } from '../../theme';
 import { AppText } from '../base/app-text.component';
@@ -29,6 +34,9 @@ interface ListRowProps extends Pick<
   onPress?: () => void;
 }
 
+/** With large text on a narrow screen, the decorative icon gives its width to the text. */
+const MIN_SCALED_WIDTH_FOR_ICON = 280;
+
 export function ListRow({
   title,
   subtitle,
@@ -43,10 +51,14 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const hasWidthForIcon = width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON;
   const content = (
     <>
       {leading ??
-        (icon && <IconDisc icon={icon} tone={isDisabled ? 'neutral' : tone} />)}
+        (icon && hasWidthForIcon && (
+          <IconDisc icon={icon} tone={isDisabled ? 'neutral' : tone} />
+        ))}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText

@@ -1,9 +1,5 @@
 import {
-  BottomSheetBackdrop,
   type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetHandle,
-  type BottomSheetHandleProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
@@ -15,14 +11,7 @@ import {
   useLayoutEffect,
   useRef,
 } from 'react';
-import {
-  AccessibilityInfo,
-  BackHandler,
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, ThemeOverrideContext, useTheme } from '../../theme';
@@ -30,6 +19,13 @@ import { AppText } from '../base/app-text.component';
 import { IconButton } from '../buttons/icon-button.component';
 import { IsInSheetContext } from './sheet.context';
 import { useSheetStyles } from './sheet.style';
+import {
+  NO_ACCESSIBILITY_ELEMENT,
+  SheetBackdrop,
+  SheetBackground,
+  SheetContainer,
+  SheetHandle,
+} from './sheet-parts.component';
 
 export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -42,32 +38,6 @@ export interface SheetProps extends PropsWithChildren {
 }
 
 const ANIMATION_CONFIG = { duration: 220 };
-
-// By default the library exposes each part as one accessibility element, which hides its children.
-const NO_ACCESSIBILITY_ELEMENT = {
-  accessible: false,
-  accessibilityRole: null,
-  accessibilityLabel: null,
-};
-
-function SheetContainer({ children }: PropsWithChildren): ReactElement {
-  return (
-    <View
-      accessibilityViewIsModal
-      style={[StyleSheet.absoluteFill, containerStyles.container]}
-    >
-      {children}
-    </View>
-  );
-}
-
-function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
-  return <View style={style} />;
-}
-
-function SheetHandle(props: BottomSheetHandleProps): ReactElement {
-  return <BottomSheetHandle {...props} {...NO_ACCESSIBILITY_ELEMENT} />;
-}
 
 /** Presents on mount. On unmount the library slides the last rendered content out. */
 function PresentedSheet({
@@ -116,22 +86,7 @@ function PresentedSheet({
 
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...props}
-        {...NO_ACCESSIBILITY_ELEMENT}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={1}
-        pressBehavior="none"
-        style={[props.style, styles.backdrop]}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={requestClose}
-          style={StyleSheet.absoluteFill}
-        />
-      </BottomSheetBackdrop>
+      <SheetBackdrop {...props} onPress={requestClose} />
     ),
     [requestClose, styles],
   );
@@ -205,7 +160,3 @@ function PresentedSheet({
 export function Sheet(props: SheetProps): ReactElement | null {
   return props.isOpen ? <PresentedSheet {...props} /> : null;
 }
-
-const containerStyles = StyleSheet.create({
-  container: { pointerEvents: 'box-none' },
-});

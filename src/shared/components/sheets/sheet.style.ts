@@ -1,7 +1,8 @@
 import { createThemedStyles, RADIUS, SPACING } from '../../theme';
 
 export const useSheetStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { backgroundColor: colors.scrim },
+  container: { pointerEvents: 'box-none' },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
   background: {
     backgroundColor: colors.background,
     borderColor: colors.border,

@@ -8,6 +8,7 @@ import {
 } from '../../../preferences/hooks/use-preferences.hook';
 import { useUnitFormatter } from '../../../preferences/hooks/use-unit-formatter.hook';
 import { useStorageUsage } from '../../../storage/hooks/use-storage-usage.hook';
+import { useSyncSummary } from '../../../sync/hooks/use-sync-summary.hook';
 import { useVehicles } from '../../../vehicles/hooks/use-vehicles.hook';
 
 interface SettingsViewModel {
@@ -41,6 +42,7 @@ export function useSettingsViewModel(): SettingsViewModel {
   const { alertSound, config } = useAdapters();
   const user = useCurrentUser();
   const formatter = useUnitFormatter();
+  const syncSummary = useSyncSummary();
   const storageUsage = useStorageUsage();
   const { statuses } = usePermissions();
   const { data: vehicles } = useVehicles();
@@ -49,7 +51,7 @@ export function useSettingsViewModel(): SettingsViewModel {
 
   return {
     accountName: user.displayName || 'Your account',
-    accountSummary: user.email,
+    accountSummary: `${user.email} · ${syncSummary.description}`,
     vehicleSummary: vehicles
       ?.filter(({ archived }) => !archived)
       .length.toString(),

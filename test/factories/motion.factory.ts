@@ -6,7 +6,7 @@ import { TEST_START_MS } from './defaults';
 
 const GRAVITY_MPS2 = 9.81;
 
-export interface MotionScript {
+interface MotionScript {
   durationS: number;
   rateHz?: number;
   hasGyroscope?: boolean;

@@ -23,7 +23,7 @@ function isNextDay(date: LocalDate, nextDate: LocalDate): boolean {
 }
 
 /** The runs of consecutive streak days. `days` and the result are in date order. */
-export function findStreaks(days: readonly DayScore[]): Streak[] {
+function findStreaks(days: readonly DayScore[]): Streak[] {
   const streaks: Streak[] = [];
   for (const { date } of days.filter(isStreakDay)) {
     const streak = streaks[streaks.length - 1];

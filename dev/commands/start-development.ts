@@ -13,6 +13,18 @@ function findLanAddress(): string | undefined {
     .find(entry => entry?.family === 'IPv4' && !entry.internal)?.address;
 }
 
+/** A failure only warns: the app's code is imported here, and may be in the middle of a change. */
+async function seedTestLogins(apiUrl: string): Promise<void> {
+  console.info('Updating the sample trips…');
+  try {
+    const { seedServer } = await import('../sample-data/seed-server');
+    await seedServer(apiUrl, 'driver');
+    await seedServer(apiUrl, 'fleet');
+  } catch (error) {
+    console.warn(`The sample trips were not updated: ${error}`);
+  }
+}
+
 async function startDevelopment(): Promise<void> {
   const { values } = parseArgs({ options: { lan: { type: 'boolean' } } });
   const ports = getPorts();
@@ -30,6 +42,7 @@ async function startDevelopment(): Promise<void> {
       REDIS_URL: process.env.REDIS_URL ?? 'redis://127.0.0.1:6379/0',
     },
     async onReady() {
+      await seedTestLogins(getLoopbackUrl(ports.api));
       console.info(`
 Clearmile is running. Press Ctrl-C to stop it.
 

@@ -5,6 +5,7 @@ import { createRoot } from 'react-dom/client';
 
 import { App } from '../../App';
 import { useObservable } from '../../src/core/state/use-observable.hook';
+import { addSampleVideo } from '../sample-data/sample-video';
 import { blockTrafficWhileOffline } from '../stand-ins/network';
 import { installReactNativePolyfills } from '../stand-ins/react-native-polyfills';
 import { applySetup } from './apply-setup';
@@ -69,15 +70,18 @@ export async function launchPhone(
       document.fonts.load('1em Roboto'),
       document.fonts.load('1em Ionicons'),
     ]);
-  } finally {
-    delete root.dataset.message;
-    createRoot(root).render(
-      <>
-        <App adapters={phone.adapters} />
-        <BackgroundOverlay adapters={phone.adapters} />
-      </>,
-    );
-    window.phone = controls;
-    window.frameElement?.dispatchEvent(new Event('phonelaunch'));
+  } catch (error) {
+    root.dataset.message = `The set-up failed: ${error}. Reload to skip it.`;
+    throw error;
   }
+
+  delete root.dataset.message;
+  createRoot(root).render(
+    <>
+      <App adapters={addSampleVideo(phone.adapters)} />
+      <BackgroundOverlay adapters={phone.adapters} />
+    </>,
+  );
+  window.phone = controls;
+  window.frameElement?.dispatchEvent(new Event('phonelaunch'));
 }

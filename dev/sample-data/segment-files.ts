@@ -12,7 +12,7 @@ import { createSceneVideoWriter } from '../stand-ins/scene-encoder';
 
 type SegmentRow = typeof videoSegments.$inferInsert;
 
-export type RenderSegment = (
+type RenderSegment = (
   segment: SegmentRow,
 ) => Promise<{ file: SparseFile; sha256: string }>;
 
@@ -44,24 +44,17 @@ const renderStraightRoad = memoize(
   { getCacheKey: segment => `${segment.durationMs}/${segment.sizeBytes}` },
 );
 
-/** Writes a playable file for each segment that has a `localUri`, and returns rows that match the files. */
-export async function writeSegmentFiles(
+/** Writes a playable file for `segment`, and resolves to the columns that describe it. */
+export async function writeSegmentFile(
   fileSystem: FakeFileSystem,
   accountDirectory: string,
-  segments: SegmentRow[],
+  segment: SegmentRow,
   renderSegment: RenderSegment = renderStraightRoad,
-): Promise<SegmentRow[]> {
-  return Promise.all(
-    segments.map(async segment => {
-      if (!segment.localUri) {
-        return segment;
-      }
-      const directory = getTripDirectory(accountDirectory, segment.tripId);
-      const localUri = `${directory}/${segment.id}.mp4`;
-      const { file, sha256 } = await renderSegment(segment);
-      await fileSystem.createDirectory(directory);
-      await fileSystem.writeFile(localUri, file);
-      return { ...segment, localUri, sha256, sizeBytes: file.sizeBytes };
-    }),
-  );
+): Promise<Pick<SegmentRow, 'localUri' | 'sha256' | 'sizeBytes'>> {
+  const directory = getTripDirectory(accountDirectory, segment.tripId);
+  const localUri = `${directory}/${segment.id}.mp4`;
+  const { file, sha256 } = await renderSegment(segment);
+  await fileSystem.createDirectory(directory);
+  await fileSystem.writeFile(localUri, file);
+  return { localUri, sha256, sizeBytes: file.sizeBytes };
 }

@@ -5,6 +5,7 @@ import {
   Banner,
   ConfirmSheet,
   ListCard,
+  ListRow,
   showToast,
   ToggleRow,
 } from '../../../shared/components';

@@ -29,6 +29,6 @@ export function AuthHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: SPACING.small, marginBottom: SPACING.gap },
+  heading: { gap: SPACING.small, marginVertical: SPACING.gap },
   image: { alignItems: 'center', marginBottom: SPACING.gap },
 });

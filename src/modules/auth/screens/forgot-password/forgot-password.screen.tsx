@@ -27,7 +27,7 @@ export function ForgotPasswordScreen({
           <AuthHeading
             image={<IconDisc icon="mail-unread-outline" size={64} />}
             title="Check your email"
-            message={`If ${recipient} has an account, a code is on its way.`}
+            message={`A code is on its way to ${recipient}, if it has an account.`}
           />
           <AuthField
             form={resetForm}

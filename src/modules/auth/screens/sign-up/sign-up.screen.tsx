@@ -16,7 +16,7 @@ export function SignUpScreen(): ReactElement {
       <AuthHeading
         image={<AuthLogo />}
         title="Create an account"
-        message="Keep your trips, even if you lose your phone."
+        message="Your trips follow you to any phone."
       />
       <AuthField
         form={form}

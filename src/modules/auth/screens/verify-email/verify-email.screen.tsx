@@ -14,7 +14,7 @@ export function VerifyEmailScreen(): ReactElement {
       <AuthHeading
         image={<IconDisc icon="mail-unread-outline" size={64} />}
         title="Check your email"
-        message={`We sent a code to ${email} when you signed up. Each code works for 30 minutes.`}
+        message={`Enter the code we sent to ${email}. It works for 30 minutes.`}
       />
       <AuthField form={form} name="code" preset="code" />
       <SubmitButton form={form} label="Verify" />

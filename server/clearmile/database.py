@@ -25,6 +25,8 @@ db = SQLAlchemy(metadata=Model.metadata)
 def configure_connection(connection: sqlite3.Connection, _connection_record: object) -> None:
     connection.execute("PRAGMA journal_mode = WAL")
     connection.execute("PRAGMA foreign_keys = ON")
+    # Overwrites deleted rows, so that a deleted account does not linger in free pages.
+    connection.execute("PRAGMA secure_delete = ON")
 
 
 def begin_write_transaction() -> None:

@@ -31,7 +31,6 @@ export { DateField } from './fields/date-field.component';
 export { Field } from './fields/field.component';
 export { FormTextField } from './fields/form-text-field.component';
 export { SearchField } from './fields/search-field.component';
-export { SelectField } from './fields/select-field.component';
 export { TextField } from './fields/text-field.component';
 export { Card, Divider, ListCard, ListCardItem } from './layout/card.component';
 export { ListRow } from './layout/list-row.component';

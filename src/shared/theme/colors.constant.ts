@@ -11,7 +11,6 @@ const FIXED_COLORS = {
   brandAccent: '#F4C24B',
   onBrand: '#FFFFFF',
   toggleThumb: '#FFFFFF',
-  transparent: 'transparent',
 };
 
 export const LIGHT_COLORS = {

@@ -1,4 +1,4 @@
-export type { Colors, ColorToken, Tone } from './colors.constant';
+export type { ColorToken, Tone } from './colors.constant';
 export { DarkThemeProvider } from './dark-theme-provider.component';
 export { RADIUS, SIZE, SPACING } from './layout.constant';
 export { DARK_THEME, type Theme } from './theme.constant';

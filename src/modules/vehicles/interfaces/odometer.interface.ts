@@ -3,7 +3,7 @@ import type { LocalDate } from '../../../shared/utils/local-date.util';
 
 export interface ManualReading {
   vehicleId: string;
-  /** The manual entry to correct. Without it an entry is added. */
+  /** An existing entry with this id is corrected; otherwise an entry is added. */
   entryId?: string;
   readingKm: number;
   date: LocalDate;

@@ -10,6 +10,7 @@ import {
   toLocalDate,
 } from '../../utils/local-date.util';
 import type { FieldProps } from './field.component';
+import { useFieldStyles } from './field.style';
 import { SelectField } from './select-field.component';
 
 interface DateFieldProps extends FieldProps {
@@ -30,10 +31,11 @@ export function DateField({
   ...fieldProps
 }: DateFieldProps): ReactElement {
   const { DatePicker } = useAdapters().views;
+  const styles = useFieldStyles();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   return (
-    <View style={style}>
+    <View style={[styles.field, style]}>
       <SelectField
         {...fieldProps}
         icon="calendar-outline"

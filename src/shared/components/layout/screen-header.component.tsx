@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,8 +16,6 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   hasBackButton?: boolean;
   actions?: readonly IconButtonProps[];
-  /** Follows `actions`, for a button that is a component of its own. */
-  accessory?: ReactNode;
 }
 
 function BackButton(): ReactElement {
@@ -37,7 +35,6 @@ export function ScreenHeader({
   subtitle,
   hasBackButton = false,
   actions = [],
-  accessory,
 }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const { top, left, right } = useSafeAreaInsets();
@@ -69,7 +66,6 @@ export function ScreenHeader({
           {actions.map(action => (
             <IconButton key={action.label} {...action} />
           ))}
-          {accessory}
         </View>
       )}
     </View>

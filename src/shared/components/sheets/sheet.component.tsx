@@ -88,7 +88,7 @@ function PresentedSheet({
     (props: BottomSheetBackdropProps) => (
       <SheetBackdrop {...props} onPress={requestClose} />
     ),
-    [requestClose, styles],
+    [requestClose],
   );
 
   return (

@@ -8,6 +8,7 @@ import type { OdometerEntry } from '../../../../core/database/schema';
 import { showToast } from '../../../../shared/components';
 import { useFailureHandler } from '../../../../shared/hooks/use-failure-handler.hook';
 import { useToday } from '../../../../shared/hooks/use-today.hook';
+import { createId } from '../../../../shared/utils/id.util';
 import {
   type LocalDate,
   toLocalDate,
@@ -59,6 +60,8 @@ export function useReadingSheetViewModel({
   const { odometer } = useVehicleServices();
   const formatter = useUnitFormatter();
   const today = useToday();
+  // A repeated submission overwrites the same entry.
+  const [entryId] = useState(() => entry?.id ?? createId());
   const [conflict, setConflict] = useState<ConflictDescription | null>(null);
   const form = useForm({
     defaultValues: {
@@ -94,13 +97,7 @@ export function useReadingSheetViewModel({
       // The field shows a rounded value, which must not replace the stored one.
       const readingKm =
         entry && !dirtyFields.reading ? entry.readingKm : reading;
-      save.mutate({
-        vehicleId,
-        entryId: entry?.id,
-        readingKm,
-        date,
-        isConfirmed,
-      });
+      save.mutate({ vehicleId, entryId, readingKm, date, isConfirmed });
     });
 
   return {

@@ -14,12 +14,20 @@ export function getTripTimeMs(elapsedS: number): number {
 }
 
 /** Unless overridden, `segments` are consecutive minutes with the paths `0.mp4`, `1.mp4` and so on. */
-export function buildTestTimeline(segments: Partial<VideoSegment>[], durationS = segments.length * 60): Timeline {
+export function buildTestTimeline(
+  segments: Partial<VideoSegment>[],
+  durationS = segments.length * 60,
+): Timeline {
   return buildTimeline({
     trip: buildTrip({ durationS }),
     incidents: [],
     segments: segments.map((segment, index) =>
-      buildSegment({ id: String(index), index, localUri: `${index}.mp4`, ...segment }),
+      buildSegment({
+        id: String(index),
+        index,
+        localUri: `${index}.mp4`,
+        ...segment,
+      }),
     ),
   });
 }

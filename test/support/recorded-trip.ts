@@ -1,5 +1,10 @@
 import { seedRows } from '../../dev/sample-data/seed-rows';
-import type { DrivingEvent, Incident, Trip, VideoSegment } from '../../src/core/database/schema';
+import type {
+  DrivingEvent,
+  Incident,
+  Trip,
+  VideoSegment,
+} from '../../src/core/database/schema';
 import type { Fix } from '../../src/core/interfaces/location.interface';
 import type { RemoteTripSource } from '../../src/modules/trips/interfaces/remote-trip-source.interface';
 import { createTripServices } from '../../src/modules/trips/trips.services';
@@ -33,15 +38,25 @@ export async function createRecordedTrip({
   segments = [],
 }: RecordedTripOptions = {}) {
   const account = await createTestAccount();
-  const { id: tripId } = await insertTrip(account.database, { utcOffsetMin: 0, ...tripOverrides });
+  const { id: tripId } = await insertTrip(account.database, {
+    utcOffsetMin: 0,
+    ...tripOverrides,
+  });
   await seedRows(account, {
     trackPoints: isTrackRemote ? [] : fixes.map(fix => ({ ...fix, tripId })),
     drivingEvents: events.map(event => buildEvent({ ...event, tripId })),
-    incidents: incidents.map(incident => buildIncident({ ...incident, tripId })),
+    incidents: incidents.map(incident =>
+      buildIncident({ ...incident, tripId }),
+    ),
   });
   for (const [index, segment] of segments.entries()) {
     // Distinct sizes give the zero-filled files distinct hashes.
-    await insertSegment(account, { index, sizeBytes: 1000 + index, ...segment, tripId });
+    await insertSegment(account, {
+      index,
+      sizeBytes: 1000 + index,
+      ...segment,
+      tripId,
+    });
   }
 
   const remoteTripSource: RemoteTripSource = {
@@ -52,8 +67,19 @@ export async function createRecordedTrip({
     }),
   };
   const vehicles = createVehicleServices(account);
-  const services = createTripServices({ ...account, remoteTripSource, vehicles });
+  const services = createTripServices({
+    ...account,
+    remoteTripSource,
+    vehicles,
+  });
   const getDetail = () => services.tripRepository.getTripDetail(tripId);
 
-  return { ...account, ...services, vehicles, tripId, detail: await getDetail(), getDetail };
+  return {
+    ...account,
+    ...services,
+    vehicles,
+    tripId,
+    detail: await getDetail(),
+    getDetail,
+  };
 }

@@ -113,10 +113,10 @@ function GridCanvas({
               </G>
             </Svg>
           </View>
+          {vehicle && <GridVehicle vehicle={vehicle} viewport={viewport} />}
           {markers.map(marker => (
             <GridMarker key={marker.id} marker={marker} viewport={viewport} />
           ))}
-          {vehicle && <GridVehicle vehicle={vehicle} viewport={viewport} />}
         </View>
       </GestureDetector>
       <ScaleBar {...scale} />

@@ -11,6 +11,11 @@ import {
 
 const PIN_SIZE = 22;
 
+/** The marker is already a disc, so an icon's own circle would hide its symbol. */
+const UNCIRCLED_ICONS: Partial<Record<IconName, IconName>> = {
+  'alert-circle': 'alert-sharp',
+};
+
 interface IconMarkerProps {
   icon: IconName;
   tone: ColorToken;
@@ -28,7 +33,11 @@ export function IconMarker({
     <View
       style={[useStyles().disc, { width: size, height: size, backgroundColor }]}
     >
-      <Icon name={icon} size={Math.round(size * 0.55)} color="surface" />
+      <Icon
+        name={UNCIRCLED_ICONS[icon] ?? icon}
+        size={Math.round(size * 0.58)}
+        color="surface"
+      />
     </View>
   );
 }
@@ -41,18 +50,17 @@ export function EndPin(): ReactElement {
   return <IconMarker icon="flag" tone="text" size={PIN_SIZE} />;
 }
 
+/** Its rim stays visible around a marker that covers it. `hasHalo` widens it for a live position. */
 export function VehicleMarker({
   hasHalo = false,
 }: {
   hasHalo?: boolean;
 }): ReactElement {
   const styles = useStyles();
-  return hasHalo ? (
-    <View style={styles.halo}>
-      <View style={styles.filledVehicle} />
+  return (
+    <View style={[styles.rim, hasHalo && styles.halo]}>
+      <View style={hasHalo ? styles.filledVehicle : styles.outlinedVehicle} />
     </View>
-  ) : (
-    <View style={styles.outlinedVehicle} />
   );
 }
 
@@ -64,11 +72,12 @@ const useStyles = createThemedStyles(({ colors, tints }) => ({
     borderRadius: RADIUS.pill,
     borderWidth: 2,
   },
-  halo: {
-    padding: 16,
+  rim: {
+    padding: 9,
     backgroundColor: tints.primary.border,
     borderRadius: RADIUS.pill,
   },
+  halo: { padding: 16 },
   filledVehicle: {
     width: 28,
     height: 28,

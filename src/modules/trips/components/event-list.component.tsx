@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { DrivingEvent } from '../../../core/database/schema';
 import {
@@ -21,6 +21,8 @@ import { EventSheet } from './event-sheet.component';
 import { WatchButton } from './watch-button.component';
 
 const COLLAPSED_EVENT_COUNT = 8;
+/** On a narrower screen the row's text needs the space, and the event's sheet offers Watch. */
+const MIN_WIDTH_FOR_WATCH_BUTTON = 350;
 
 interface EventListProps {
   detail: TripDetail;
@@ -38,6 +40,8 @@ export function EventList({
 }: EventListProps): ReactElement {
   const formatter = useUnitFormatter();
   const applyEdit = useTripEdit();
+  const { width, fontScale } = useWindowDimensions();
+  const hasWatchButtons = width / fontScale >= MIN_WIDTH_FOR_WATCH_BUTTON;
   const [visibleCount, setVisibleCount] = useState(COLLAPSED_EVENT_COUNT);
   const [selectedEvent, setSelectedEvent] = useState<DrivingEvent | null>(null);
   const normalizationDistance = formatter.formatOdometer(
@@ -77,11 +81,13 @@ export function EventList({
               onPress={() => toggleDismissal(event)}
             />
           ) : (
-            <WatchButton
-              moment={moment}
-              utcOffsetMin={trip.utcOffsetMin}
-              onWatch={onWatch}
-            />
+            hasWatchButtons && (
+              <WatchButton
+                moment={moment}
+                utcOffsetMin={trip.utcOffsetMin}
+                onWatch={onWatch}
+              />
+            )
           )
         }
         onPress={() => {

@@ -78,9 +78,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: SPACING.card,
+    columnGap: SPACING.gap,
     paddingHorizontal: SPACING.card,
     paddingBottom: SPACING.gap,
   },
-  evidenceButton: { flexGrow: 1 },
+  evidenceButton: { flexGrow: 1, paddingHorizontal: SPACING.small },
 });

@@ -1,7 +1,10 @@
 import { throttle } from 'es-toolkit/function';
 import { clamp } from 'es-toolkit/math';
 
-import type { VideoPlayerHandle, VideoPlayerProps } from '../../../core/interfaces/video-player.interface';
+import type {
+  VideoPlayerHandle,
+  VideoPlayerProps,
+} from '../../../core/interfaces/video-player.interface';
 import {
   createObservable,
   type ReadonlyObservable,
@@ -33,7 +36,10 @@ export interface Playback {
   video: ReadonlyObservable<VideoState>;
   isFileLoaded: ReadonlyObservable<boolean>;
   /** The props that connect the one mounted `VideoPlayer`. */
-  playerProps: Pick<VideoPlayerProps, 'onLoad' | 'onProgress' | 'onEnd' | 'onError'> & { ref(player: VideoPlayerHandle | null): void };
+  playerProps: Pick<
+    VideoPlayerProps,
+    'onLoad' | 'onProgress' | 'onEnd' | 'onError'
+  > & { ref(player: VideoPlayerHandle | null): void };
   setTimeline(timeline: Timeline): void;
   play(): void;
   pause(): void;

@@ -11,7 +11,10 @@ import { VehicleMarker } from '../map-markers.component';
 import { RouteMap } from '../route-map.component';
 
 const TILE_LOAD_TIMEOUT_MS = 8_000;
-const ROUTE = [{ lat: 53.35, lng: -6.26 }, { lat: 53.36, lng: -6.25 }];
+const ROUTE = [
+  { lat: 53.35, lng: -6.26 },
+  { lat: 53.36, lng: -6.25 },
+];
 const DISTANT_POSITION = { lat: 54, lng: -7 };
 
 function renderMap({ hasProvider = false, isFollowed = false } = {}) {

@@ -18,22 +18,46 @@ const ORIGIN = { x: 0, y: 0 };
 function fitPositions(positions: LatLng[]) {
   const points = positions.map(projectPosition);
   const viewport = fitViewport(points, SIZE, PADDING);
-  return { viewport, screenPoints: points.map(point => toScreenPoint(viewport, point)) };
+  return {
+    viewport,
+    screenPoints: points.map(point => toScreenPoint(viewport, point)),
+  };
 }
 
 describe('fitViewport', () => {
-  it.each([0, 53, -70])('draws northward and eastward legs to one scale at latitude %d', lat => {
-    const positions = [{ lat: lat + 0.01, lng: 10 }, { lat, lng: 10 }, { lat, lng: 10.02 }];
+  it.each([0, 53, -70])(
+    'draws northward and eastward legs to one scale at latitude %d',
+    lat => {
+      const positions = [
+        { lat: lat + 0.01, lng: 10 },
+        { lat, lng: 10 },
+        { lat, lng: 10.02 },
+      ];
 
-    const { viewport, screenPoints: [north, corner, east] } = fitPositions(positions);
+      const {
+        viewport,
+        screenPoints: [north, corner, east],
+      } = fitPositions(positions);
 
-    const metresPerPixel = getMetresPerPixel(viewport);
-    expect((corner.y - north.y) * metresPerPixel).toBeCloseTo(calculateDistanceM(positions[0], positions[1]), 0);
-    expect((east.x - corner.x) * metresPerPixel).toBeCloseTo(calculateDistanceM(positions[1], positions[2]), 0);
-  });
+      const metresPerPixel = getMetresPerPixel(viewport);
+      expect((corner.y - north.y) * metresPerPixel).toBeCloseTo(
+        calculateDistanceM(positions[0], positions[1]),
+        0,
+      );
+      expect((east.x - corner.x) * metresPerPixel).toBeCloseTo(
+        calculateDistanceM(positions[1], positions[2]),
+        0,
+      );
+    },
+  );
 
   it('draws a route across the antimeridian from west to east, inside the padding', () => {
-    const { screenPoints: [west, east] } = fitPositions([{ lat: -16.8, lng: 179.99 }, { lat: -16.8, lng: -179.99 }]);
+    const {
+      screenPoints: [west, east],
+    } = fitPositions([
+      { lat: -16.8, lng: 179.99 },
+      { lat: -16.8, lng: -179.99 },
+    ]);
 
     expect(west.x).toBeCloseTo(20);
     expect(east.x).toBeCloseTo(340);
@@ -73,7 +97,11 @@ describe('panViewport and zoomViewport', () => {
 
 describe('buildRoutePath', () => {
   it('keeps a line that crosses the view and drops one that lies beyond it', () => {
-    const points = [{ x: -500, y: 0 }, { x: 500, y: 0 }, { x: 900, y: 0 }];
+    const points = [
+      { x: -500, y: 0 },
+      { x: 500, y: 0 },
+      { x: 900, y: 0 },
+    ];
 
     const path = buildRoutePath(createViewport(ORIGIN, 1, SIZE), points);
 
@@ -88,16 +116,29 @@ describe('calculateMapScale', () => {
     ['metric', 700, '50 km', 50_000],
     ['imperial', 3, '500 ft', 152.4],
     ['imperial', 40, '2 mi', 3218.688],
-  ] as const)('in %s units at %d m per pixel is %s', (units, metresPerPixel, label, lengthM) => {
-    const scale = calculateMapScale(createViewport(ORIGIN, metresPerPixel, SIZE), units);
+  ] as const)(
+    'in %s units at %d m per pixel is %s',
+    (units, metresPerPixel, label, lengthM) => {
+      const scale = calculateMapScale(
+        createViewport(ORIGIN, metresPerPixel, SIZE),
+        units,
+      );
 
-    expect(scale).toEqual({ label, lengthPx: expect.closeTo(lengthM / metresPerPixel) });
-  });
+      expect(scale).toEqual({
+        label,
+        lengthPx: expect.closeTo(lengthM / metresPerPixel),
+      });
+    },
+  );
 });
 
 describe('interpolatePosition', () => {
   it('takes the short way across the antimeridian', () => {
-    const position = interpolatePosition({ lat: 0, lng: 179 }, { lat: 4, lng: -179 }, 0.75);
+    const position = interpolatePosition(
+      { lat: 0, lng: 179 },
+      { lat: 4, lng: -179 },
+      0.75,
+    );
 
     expect(position).toEqual({ lat: 3, lng: -179.5 });
   });

@@ -38,7 +38,7 @@ export function Playhead({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label="Trip timeline"
       aria-valuemin={0}
       aria-valuemax={Math.floor((timeline.endMs - timeline.startMs) / 1000)}

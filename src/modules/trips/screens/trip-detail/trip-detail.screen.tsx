@@ -78,7 +78,9 @@ function FinishedTrip({
   const viewModel = useTripDetailViewModel(detail, initialTimestampMs);
   const { review, exporter, isFullScreen, setFullScreen, watchMoment } =
     viewModel;
-  const { trip, events } = detail;
+  const { trip, events, incidents } = detail;
+  // After a collision the footage comes before the score, and a driving tip is out of place.
+  const hasImpact = incidents.some(({ source }) => source === 'impact');
 
   return (
     <View style={styles.fill}>
@@ -103,7 +105,7 @@ function FinishedTrip({
             onWatch={watchMoment}
           />
           <TripBanners review={review} />
-          <TripScoreCard trip={trip} />
+          {!hasImpact && <TripScoreCard trip={trip} />}
           <View ref={viewModel.playerRef} collapsable={false}>
             <PlayerCard
               review={review}
@@ -112,6 +114,7 @@ function FinishedTrip({
             />
           </View>
           <TripStats review={review} />
+          {hasImpact && <TripScoreCard trip={trip} />}
           {events.length > 0 && (
             <EventList
               detail={detail}
@@ -120,7 +123,7 @@ function FinishedTrip({
               onWatch={watchMoment}
             />
           )}
-          <TripTipCard trip={trip} events={events} />
+          {!hasImpact && <TripTipCard trip={trip} events={events} />}
           <TripDetailsSection detail={detail} />
           <NoteField trip={trip} />
           <DeleteTripButton detail={detail} />

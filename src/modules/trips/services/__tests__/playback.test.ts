@@ -9,9 +9,15 @@ import type { ConnectionType } from '../../../../core/interfaces/network.interfa
 import { createObservable } from '../../../../core/state/observable';
 import { createPlayback } from '../playback.service';
 
-function createTestPlayback(segments: Partial<VideoSegment>[], durationS?: number) {
+function createTestPlayback(
+  segments: Partial<VideoSegment>[],
+  durationS?: number,
+) {
   const connectionType = createObservable<ConnectionType>('wifi');
-  const getSegmentRequest = jest.fn(async (id: string) => ({ url: `/segments/${id}`, headers: { Authorization: 'token' } }));
+  const getSegmentRequest = jest.fn(async (id: string) => ({
+    url: `/segments/${id}`,
+    headers: { Authorization: 'token' },
+  }));
   const playback = createPlayback(
     { network: { connectionType }, remoteTripSource: { getSegmentRequest } },
     buildTestTimeline(segments, durationS),
@@ -26,7 +32,14 @@ function createTestPlayback(segments: Partial<VideoSegment>[], durationS?: numbe
     elapsedS: (playback.playheadMs.getValue() - getTripTimeMs(0)) / 1000,
     isPlaying: playback.isPlaying.getValue(),
   });
-  return { playback, player: playback.playerProps, seekPlayer, getState, connectionType, getSegmentRequest };
+  return {
+    playback,
+    player: playback.playerProps,
+    seekPlayer,
+    getState,
+    connectionType,
+    getSegmentRequest,
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -44,11 +57,16 @@ describe('seeking', () => {
   });
 
   it('loads another file at the offset from its own start', () => {
-    const { playback, getState } = createTestPlayback([{}, { startedAt: getTripTimeMs(200) }]);
+    const { playback, getState } = createTestPlayback([
+      {},
+      { startedAt: getTripTimeMs(200) },
+    ]);
 
     playback.seekTo(getTripTimeMs(215));
 
-    expect(getState()).toMatchObject({ source: { path: '1.mp4', startPositionMs: 15_000 } });
+    expect(getState()).toMatchObject({
+      source: { path: '1.mp4', startPositionMs: 15_000 },
+    });
   });
 
   it('applies a seek made during loading once the file has loaded', () => {
@@ -66,14 +84,21 @@ describe('seeking', () => {
     ['deleted', DELETED_SEGMENT],
     ['other_phone', { localUri: null }],
     ['gap', { startedAt: getTripTimeMs(200) }],
-  ])('pauses at the requested time where the video is missing: %s', (reason, segment) => {
-    const { playback, getState } = createTestPlayback([{}, segment]);
-    playback.play();
+  ])(
+    'pauses at the requested time where the video is missing: %s',
+    (reason, segment) => {
+      const { playback, getState } = createTestPlayback([{}, segment]);
+      playback.play();
 
-    playback.seekTo(getTripTimeMs(90));
+      playback.seekTo(getTripTimeMs(90));
 
-    expect(getState()).toMatchObject({ reason, elapsedS: 90, isPlaying: false });
-  });
+      expect(getState()).toMatchObject({
+        reason,
+        elapsedS: 90,
+        isPlaying: false,
+      });
+    },
+  );
 
   it('stays within the timeline', () => {
     const { playback, getState } = createTestPlayback([{}]);
@@ -95,12 +120,20 @@ describe('playing', () => {
   });
 
   it('continues with the next available file, at its own time', () => {
-    const { playback, player, getState } = createTestPlayback([{}, DELETED_SEGMENT, { startedAt: getTripTimeMs(300) }]);
+    const { playback, player, getState } = createTestPlayback([
+      {},
+      DELETED_SEGMENT,
+      { startedAt: getTripTimeMs(300) },
+    ]);
 
     playback.play();
     player.onEnd();
 
-    expect(getState()).toMatchObject({ elapsedS: 300, isPlaying: true, source: { path: '2.mp4', startPositionMs: 0 } });
+    expect(getState()).toMatchObject({
+      elapsedS: 300,
+      isPlaying: true,
+      source: { path: '2.mp4', startPositionMs: 0 },
+    });
   });
 
   it('ignores events of the previous file until the next one has loaded', () => {
@@ -132,7 +165,11 @@ describe('playing', () => {
 
     playback.play();
 
-    expect(getState()).toMatchObject({ elapsedS: 0, isPlaying: true, source: { path: '0.mp4' } });
+    expect(getState()).toMatchObject({
+      elapsedS: 0,
+      isPlaying: true,
+      source: { path: '0.mp4' },
+    });
   });
 
   it('replays a trip without video at ten times real time', () => {
@@ -145,14 +182,20 @@ describe('playing', () => {
   });
 
   it('stops at a file that fails, and skips it on the next play', () => {
-    const { playback, player, getState } = createTestPlayback([{ fileStatus: 'damaged' }, {}]);
+    const { playback, player, getState } = createTestPlayback([
+      { fileStatus: 'damaged' },
+      {},
+    ]);
     playback.play();
 
     player.onError();
     expect(getState()).toMatchObject({ reason: 'damaged', isPlaying: false });
 
     playback.play();
-    expect(getState()).toMatchObject({ elapsedS: 60, source: { path: '1.mp4' } });
+    expect(getState()).toMatchObject({
+      elapsedS: 60,
+      source: { path: '1.mp4' },
+    });
   });
 
   it('reviews a moment from 5 s before it, in the previous file if need be', () => {
@@ -160,7 +203,10 @@ describe('playing', () => {
 
     playback.reviewMoment(getTripTimeMs(122));
 
-    expect(getState()).toMatchObject({ isPlaying: true, source: { path: '1.mp4', startPositionMs: 57_000 } });
+    expect(getState()).toMatchObject({
+      isPlaying: true,
+      source: { path: '1.mp4', startPositionMs: 57_000 },
+    });
   });
 
   it('rests on a reviewed moment that has no video', () => {
@@ -208,7 +254,11 @@ describe('backed-up segments', () => {
     await jest.runAllTimersAsync();
 
     expect(getState()).toMatchObject({
-      source: { url: '/segments/1', headers: { Authorization: 'token' }, startPositionMs: 15_000 },
+      source: {
+        url: '/segments/1',
+        headers: { Authorization: 'token' },
+        startPositionMs: 15_000,
+      },
     });
   });
 
@@ -223,7 +273,10 @@ describe('backed-up segments', () => {
   });
 
   it('stops while offline, and streams on the next play after reconnecting', async () => {
-    const { playback, player, getState, connectionType } = createTestPlayback([{}, BACKED_UP_SEGMENT]);
+    const { playback, player, getState, connectionType } = createTestPlayback([
+      {},
+      BACKED_UP_SEGMENT,
+    ]);
     connectionType.setValue('offline');
     playback.play();
 
@@ -233,11 +286,17 @@ describe('backed-up segments', () => {
     connectionType.setValue('cellular');
     playback.play();
     await jest.runAllTimersAsync();
-    expect(getState()).toMatchObject({ isPlaying: true, source: { url: '/segments/1' } });
+    expect(getState()).toMatchObject({
+      isPlaying: true,
+      source: { url: '/segments/1' },
+    });
   });
 
   it('reports a token that cannot be refreshed', async () => {
-    const { playback, getState, getSegmentRequest } = createTestPlayback([{}, BACKED_UP_SEGMENT]);
+    const { playback, getState, getSegmentRequest } = createTestPlayback([
+      {},
+      BACKED_UP_SEGMENT,
+    ]);
     getSegmentRequest.mockRejectedValue(new Error('Network Error'));
 
     playback.seekTo(getTripTimeMs(75));

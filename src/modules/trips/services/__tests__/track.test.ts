@@ -1,6 +1,9 @@
 import { delay } from 'es-toolkit/promise';
 
-import { buildFix, generateFixes } from '../../../../../test/factories/fix.factory';
+import {
+  buildFix,
+  generateFixes,
+} from '../../../../../test/factories/fix.factory';
 import { generateWindingRoute } from '../../../../../test/factories/route.factory';
 import { getTripTimeMs } from '../../../../../test/factories/timeline.factory';
 import { createRecordedTrip } from '../../../../../test/support/recorded-trip';
@@ -24,10 +27,14 @@ describe('loadOverview', () => {
   });
 
   it("downloads and stores a synced trip's points once, for concurrent and later calls", async () => {
-    const { database, detail, remoteTripSource, tracks } = await createRecordedTrip({ isTrackRemote: true });
+    const { database, detail, remoteTripSource, tracks } =
+      await createRecordedTrip({ isTrackRemote: true });
     const fetchTrackPoints = jest.spyOn(remoteTripSource, 'fetchTrackPoints');
 
-    await Promise.all([tracks.loadOverview(detail.trip), tracks.loadOverview(detail.trip)]);
+    await Promise.all([
+      tracks.loadOverview(detail.trip),
+      tracks.loadOverview(detail.trip),
+    ]);
     await tracks.loadOverview(detail.trip);
 
     expect(fetchTrackPoints).toHaveBeenCalledTimes(1);
@@ -35,10 +42,16 @@ describe('loadOverview', () => {
   });
 
   it('downloads again after a failure', async () => {
-    const { detail, remoteTripSource, tracks } = await createRecordedTrip({ isTrackRemote: true });
-    jest.spyOn(remoteTripSource, 'fetchTrackPoints').mockRejectedValueOnce(new Error('Network Error'));
+    const { detail, remoteTripSource, tracks } = await createRecordedTrip({
+      isTrackRemote: true,
+    });
+    jest
+      .spyOn(remoteTripSource, 'fetchTrackPoints')
+      .mockRejectedValueOnce(new Error('Network Error'));
 
-    await expect(tracks.loadOverview(detail.trip)).rejects.toThrow(DownloadError);
+    await expect(tracks.loadOverview(detail.trip)).rejects.toThrow(
+      DownloadError,
+    );
 
     expect((await tracks.loadOverview(detail.trip)).route).toHaveLength(2);
   });
@@ -51,9 +64,14 @@ describe('listPoints', () => {
     fixes[159].speedKmh = 0;
     const { detail, tracks } = await createRecordedTrip({ fixes });
 
-    const points = await tracks.listPoints(detail.trip, { startMs: getTripTimeMs(100), endMs: getTripTimeMs(160) });
+    const points = await tracks.listPoints(detail.trip, {
+      startMs: getTripTimeMs(100),
+      endMs: getTripTimeMs(160),
+    });
 
-    expect(points).toEqual((await tracks.listPoints(detail.trip)).slice(100, 159));
+    expect(points).toEqual(
+      (await tracks.listPoints(detail.trip)).slice(100, 159),
+    );
   });
 });
 
@@ -62,14 +80,24 @@ describe('createPlayheadSampler', () => {
     const { adapters, detail, tracks } = await createRecordedTrip({ fixes });
     const { route } = await tracks.loadOverview(detail.trip);
     const playheadMs = createObservable(getTripTimeMs(0));
-    const listPoints = jest.fn((range: TimeRange) => tracks.listPoints(detail.trip, range));
-    const sampler = createPlayheadSampler({ playheadMs, route, listPoints, onError: adapters.crashReporter.reportError });
+    const listPoints = jest.fn((range: TimeRange) =>
+      tracks.listPoints(detail.trip, range),
+    );
+    const sampler = createPlayheadSampler({
+      playheadMs,
+      route,
+      listPoints,
+      onError: adapters.crashReporter.reportError,
+    });
     sampler.startSampling();
 
     async function sampleAt(elapsedS: number) {
       playheadMs.setValue(getTripTimeMs(elapsedS));
       await delay(0);
-      return { speedKmh: sampler.speedKmh.getValue(), position: sampler.position.getValue()! };
+      return {
+        speedKmh: sampler.speedKmh.getValue(),
+        position: sampler.position.getValue()!,
+      };
     }
     return { listPoints, playheadMs, sampleAt };
   }
@@ -80,13 +108,22 @@ describe('createPlayheadSampler', () => {
 
     for (const elapsedS of [0, 59, 60, 1_777, 3_599]) {
       const { lat, lng, speedKmh } = fixes[elapsedS];
-      expect(await sampleAt(elapsedS)).toEqual({ speedKmh, position: { lat, lng } });
+      expect(await sampleAt(elapsedS)).toEqual({
+        speedKmh,
+        position: { lat, lng },
+      });
     }
-    expect(Math.max(...listPoints.mock.calls.map(([range]) => range.endMs - range.startMs))).toBe(70_000);
+    expect(
+      Math.max(
+        ...listPoints.mock.calls.map(([range]) => range.endMs - range.startMs),
+      ),
+    ).toBe(70_000);
   });
 
   it('reads only the first and last page of a fast drag', async () => {
-    const { listPoints, playheadMs, sampleAt } = await createTestSampler(generateFixes(Array(600).fill(50)));
+    const { listPoints, playheadMs, sampleAt } = await createTestSampler(
+      generateFixes(Array(600).fill(50)),
+    );
     await sampleAt(0);
     listPoints.mockClear();
 
@@ -100,7 +137,10 @@ describe('createPlayheadSampler', () => {
 
   it('has no speed in a tunnel, and moves the vehicle between its ends', async () => {
     const fixes = generateFixes(Array(600).fill(50));
-    const { sampleAt } = await createTestSampler([...fixes.slice(0, 100), ...fixes.slice(500)]);
+    const { sampleAt } = await createTestSampler([
+      ...fixes.slice(0, 100),
+      ...fixes.slice(500),
+    ]);
 
     const { position, speedKmh } = await sampleAt(300);
 

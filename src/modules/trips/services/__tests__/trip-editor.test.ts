@@ -13,18 +13,30 @@ import {
 } from '../../../../core/database/schema';
 
 describe('setEventDismissed', () => {
-  const TWO_EVENTS = { trip: { score: 91 }, events: [{}, { type: 'harsh_accel' as const, timestampMs: getTripTimeMs(90) }] };
+  const TWO_EVENTS = {
+    trip: { score: 91 },
+    events: [
+      {},
+      { type: 'harsh_accel' as const, timestampMs: getTripTimeMs(90) },
+    ],
+  };
 
   it('keeps the event listed and returns its points', async () => {
-    const { detail, getDetail, tripEditor, tripId } = await createRecordedTrip(TWO_EVENTS);
+    const { detail, getDetail, tripEditor, tripId } =
+      await createRecordedTrip(TWO_EVENTS);
 
     await tripEditor.setEventDismissed(tripId, detail.events[0].id, true);
 
-    expect(await getDetail()).toMatchObject({ trip: { score: 96 }, events: [{ dismissed: true }, { dismissed: false }] });
+    expect(await getDetail()).toMatchObject({
+      trip: { score: 96 },
+      events: [{ dismissed: true }, { dismissed: false }],
+    });
   });
 
   it('takes the points again on undo', async () => {
-    const { detail, getDetail, tripEditor, tripId } = await createRecordedTrip({ events: [{ dismissed: true }] });
+    const { detail, getDetail, tripEditor, tripId } = await createRecordedTrip({
+      events: [{ dismissed: true }],
+    });
 
     await tripEditor.setEventDismissed(tripId, detail.events[0].id, false);
 
@@ -32,21 +44,29 @@ describe('setEventDismissed', () => {
   });
 
   it('counts both of two concurrent dismissals', async () => {
-    const { detail, getDetail, tripEditor, tripId } = await createRecordedTrip(TWO_EVENTS);
+    const { detail, getDetail, tripEditor, tripId } =
+      await createRecordedTrip(TWO_EVENTS);
 
-    await Promise.all(detail.events.map(({ id }) => tripEditor.setEventDismissed(tripId, id, true)));
+    await Promise.all(
+      detail.events.map(({ id }) =>
+        tripEditor.setEventDismissed(tripId, id, true),
+      ),
+    );
 
     expect((await getDetail()).trip.score).toBe(100);
   });
 
   it('does not dismiss the event when the score cannot be written', async () => {
-    const { detail, getDetail, sqlDriver, tripEditor, tripId } = await createRecordedTrip(TWO_EVENTS);
+    const { detail, getDetail, sqlDriver, tripEditor, tripId } =
+      await createRecordedTrip(TWO_EVENTS);
     await sqlDriver.executeQuery({
       sql: "CREATE TRIGGER reject_update BEFORE UPDATE ON trips BEGIN SELECT RAISE(ABORT, 'disk full'); END",
       params: [],
     });
 
-    await expect(tripEditor.setEventDismissed(tripId, detail.events[0].id, true)).rejects.toThrow('disk full');
+    await expect(
+      tripEditor.setEventDismissed(tripId, detail.events[0].id, true),
+    ).rejects.toThrow('disk full');
 
     expect(await getDetail()).toEqual(detail);
   });
@@ -66,14 +86,28 @@ describe('setEventDismissed', () => {
 describe('setIncidentProtected', () => {
   it('keeps the segments that another incident covers protected', async () => {
     const { detail, getDetail, tripEditor, tripId } = await createRecordedTrip({
-      incidents: [{ timestampMs: getTripTimeMs(130) }, { timestampMs: getTripTimeMs(250) }],
+      incidents: [
+        { timestampMs: getTripTimeMs(130) },
+        { timestampMs: getTripTimeMs(250) },
+      ],
       segments: Array(6).fill({ protected: true }),
     });
 
-    await tripEditor.setIncidentProtected(tripId, detail.incidents[0].id, false);
+    await tripEditor.setIncidentProtected(
+      tripId,
+      detail.incidents[0].id,
+      false,
+    );
 
     const { segments } = await getDetail();
-    expect(segments.map(segment => segment.protected)).toEqual([false, false, true, true, true, true]);
+    expect(segments.map(segment => segment.protected)).toEqual([
+      false,
+      false,
+      true,
+      true,
+      true,
+      true,
+    ]);
   });
 
   it('protects the incident window again', async () => {
@@ -85,7 +119,14 @@ describe('setIncidentProtected', () => {
     await tripEditor.setIncidentProtected(tripId, detail.incidents[0].id, true);
 
     const { segments } = await getDetail();
-    expect(segments.map(segment => segment.protected)).toEqual([false, true, true, true, true, false]);
+    expect(segments.map(segment => segment.protected)).toEqual([
+      false,
+      true,
+      true,
+      true,
+      true,
+      false,
+    ]);
   });
 });
 
@@ -99,7 +140,10 @@ describe('setTripProtected', () => {
 
     await tripEditor.setTripProtected(tripId, false);
 
-    expect(await getDetail()).toMatchObject({ trip: { protected: false }, segments: [{ protected: true }] });
+    expect(await getDetail()).toMatchObject({
+      trip: { protected: false },
+      segments: [{ protected: true }],
+    });
   });
 });
 
@@ -115,7 +159,9 @@ describe('saveNote', () => {
   it('rejects 501 characters', async () => {
     const { tripEditor, tripId } = await createRecordedTrip();
 
-    await expect(tripEditor.saveNote(tripId, 'a'.repeat(501))).rejects.toThrow('note exceeds 500 characters');
+    await expect(tripEditor.saveNote(tripId, 'a'.repeat(501))).rejects.toThrow(
+      'note exceeds 500 characters',
+    );
   });
 
   it('deletes the draft that it saved', async () => {
@@ -140,13 +186,21 @@ describe('saveNote', () => {
 
 describe('moveTrip', () => {
   it("adds the trip's distance to the new vehicle's odometer", async () => {
-    const { database, getDetail, tripEditor, tripId, vehicles } = await createRecordedTrip({ trip: { distanceM: 12_400 } });
+    const { database, getDetail, tripEditor, tripId, vehicles } =
+      await createRecordedTrip({ trip: { distanceM: 12_400 } });
     const van = await insertVehicle(database, { name: 'Van 2' });
-    await vehicles.odometer.saveManualReading({ vehicleId: van.id, readingKm: 50_000, date: '2026-06-01' });
+    await vehicles.odometer.saveManualReading({
+      vehicleId: van.id,
+      readingKm: 50_000,
+      date: '2026-06-01',
+    });
 
     await tripEditor.moveTrip(tripId, van.id);
 
-    const [entry] = await database.select().from(odometerEntries).where(eq(odometerEntries.tripId, tripId));
+    const [entry] = await database
+      .select()
+      .from(odometerEntries)
+      .where(eq(odometerEntries.tripId, tripId));
     expect((await getDetail()).vehicle).toEqual(van);
     expect(entry).toMatchObject({ vehicleId: van.id, readingKm: 50_012.4 });
   });
@@ -154,34 +208,57 @@ describe('moveTrip', () => {
 
 describe('deleteTrip', () => {
   it('deletes its rows, files and note draft', async () => {
-    const { adapters, database, noteDrafts, tripEditor, tripId } = await createRecordedTrip({
-      events: [{}],
-      incidents: [{}],
-      segments: [{}, {}],
-    });
+    const { adapters, database, noteDrafts, tripEditor, tripId } =
+      await createRecordedTrip({
+        events: [{}],
+        incidents: [{}],
+        segments: [{}, {}],
+      });
     noteDrafts.saveDraft(tripId, 'Roadworks');
 
     await tripEditor.deleteTrip(tripId);
 
-    const tables = [trips, trackPoints, drivingEvents, incidents, videoSegments];
-    expect(await Promise.all(tables.map(table => database.$count(table)))).toEqual([0, 0, 0, 0, 0]);
+    const tables = [
+      trips,
+      trackPoints,
+      drivingEvents,
+      incidents,
+      videoSegments,
+    ];
+    expect(
+      await Promise.all(tables.map(table => database.$count(table))),
+    ).toEqual([0, 0, 0, 0, 0]);
     expect(adapters.fileSystem.listFiles()).toEqual([]);
     expect(noteDrafts.findDraft(tripId)).toBeNull();
   });
 
   it('leaves the odometer as it is', async () => {
-    const { database, detail, tripEditor, tripId, vehicles } = await createRecordedTrip({ trip: { distanceM: 12_400 } });
-    await vehicles.odometer.saveManualReading({ vehicleId: detail.vehicle.id, readingKm: 50_000, date: '2026-06-01' });
+    const { database, detail, tripEditor, tripId, vehicles } =
+      await createRecordedTrip({ trip: { distanceM: 12_400 } });
+    await vehicles.odometer.saveManualReading({
+      vehicleId: detail.vehicle.id,
+      readingKm: 50_000,
+      date: '2026-06-01',
+    });
 
     await tripEditor.deleteTrip(tripId);
 
-    const entries = await database.select().from(odometerEntries).orderBy(odometerEntries.recordedAt);
-    expect(entries.map(({ readingKm }) => readingKm)).toEqual([50_000, 50_012.4]);
+    const entries = await database
+      .select()
+      .from(odometerEntries)
+      .orderBy(odometerEntries.recordedAt);
+    expect(entries.map(({ readingKm }) => readingKm)).toEqual([
+      50_000, 50_012.4,
+    ]);
   });
 
   it('keeps the trip for another attempt when its files cannot be deleted', async () => {
-    const { adapters, database, tripEditor, tripId } = await createRecordedTrip({ segments: [{}] });
-    jest.spyOn(adapters.fileSystem, 'deletePath').mockRejectedValue(new Error('EIO'));
+    const { adapters, database, tripEditor, tripId } = await createRecordedTrip(
+      { segments: [{}] },
+    );
+    jest
+      .spyOn(adapters.fileSystem, 'deletePath')
+      .mockRejectedValue(new Error('EIO'));
 
     await expect(tripEditor.deleteTrip(tripId)).rejects.toThrow('EIO');
 
@@ -189,9 +266,14 @@ describe('deleteTrip', () => {
   });
 
   it('refuses a trip that is being recorded', async () => {
-    const { adapters, tripEditor, tripId } = await createRecordedTrip({ trip: { state: 'recording' }, segments: [{}] });
+    const { adapters, tripEditor, tripId } = await createRecordedTrip({
+      trip: { state: 'recording' },
+      segments: [{}],
+    });
 
-    await expect(tripEditor.deleteTrip(tripId)).rejects.toThrow('in state recording');
+    await expect(tripEditor.deleteTrip(tripId)).rejects.toThrow(
+      'in state recording',
+    );
 
     expect(adapters.fileSystem.listFiles()).toHaveLength(1);
   });

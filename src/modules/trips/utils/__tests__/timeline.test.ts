@@ -1,6 +1,9 @@
-import { getTripTimeMs } from '../../../../../test/factories/timeline.factory';
-import { buildTestTimeline } from '../../../../../test/factories/timeline.factory';
-import { BACKED_UP_SEGMENT, DELETED_SEGMENT } from '../../../../../test/factories/timeline.factory';
+import {
+  BACKED_UP_SEGMENT,
+  buildTestTimeline,
+  DELETED_SEGMENT,
+  getTripTimeMs,
+} from '../../../../../test/factories/timeline.factory';
 import { createUnitFormatter } from '../../../../shared/utils/unit-formatter.util';
 import { buildSegmentBlocks } from '../segment-bar.util';
 import { buildSpeedChart } from '../speed-chart.util';
@@ -8,9 +11,16 @@ import { findAdjacentSegment, findSegmentAt } from '../timeline.util';
 
 describe('buildTimeline', () => {
   it('keeps the time and ordinal of a segment after a deleted one and a gap', () => {
-    const { segments } = buildTestTimeline([DELETED_SEGMENT, { startedAt: getTripTimeMs(200) }]);
+    const { segments } = buildTestTimeline([
+      DELETED_SEGMENT,
+      { startedAt: getTripTimeMs(200) },
+    ]);
 
-    expect(segments[1]).toMatchObject({ ordinal: 2, startMs: getTripTimeMs(200), endMs: getTripTimeMs(260) });
+    expect(segments[1]).toMatchObject({
+      ordinal: 2,
+      startMs: getTripTimeMs(200),
+      endMs: getTripTimeMs(260),
+    });
   });
 
   it('tells where each file is', () => {
@@ -21,7 +31,12 @@ describe('buildTimeline', () => {
       DELETED_SEGMENT,
     ]);
 
-    expect(segments.map(({ location }) => location)).toEqual(['this_phone', 'backup', 'other_phone', 'deleted']);
+    expect(segments.map(({ location }) => location)).toEqual([
+      'this_phone',
+      'backup',
+      'other_phone',
+      'deleted',
+    ]);
   });
 
   it('runs to the last segment when the trip ended at an earlier last movement', () => {
@@ -29,7 +44,10 @@ describe('buildTimeline', () => {
   });
 
   it('ends a damaged segment of unknown duration with the trip', () => {
-    expect(buildTestTimeline([{}, { fileStatus: 'damaged', durationMs: 0 }], 70).endMs).toBe(getTripTimeMs(70));
+    expect(
+      buildTestTimeline([{}, { fileStatus: 'damaged', durationMs: 0 }], 70)
+        .endMs,
+    ).toBe(getTripTimeMs(70));
   });
 
   it('has a length for a trip without one', () => {
@@ -38,7 +56,10 @@ describe('buildTimeline', () => {
 });
 
 describe('on a timeline with a change of file at 60 s and a gap from 120.4 to 300 s', () => {
-  const timeline = buildTestTimeline([{}, { startedAt: getTripTimeMs(60.4) }, { startedAt: getTripTimeMs(300) }], 360);
+  const timeline = buildTestTimeline(
+    [{}, { startedAt: getTripTimeMs(60.4) }, { startedAt: getTripTimeMs(300) }],
+    360,
+  );
 
   it.each([
     [59.9, 1],
@@ -46,7 +67,9 @@ describe('on a timeline with a change of file at 60 s and a gap from 120.4 to 30
     [200, undefined],
     [360, 3],
   ])('findSegmentAt %d s is segment %s', (elapsedS, expectedOrdinal) => {
-    expect(findSegmentAt(timeline, getTripTimeMs(elapsedS))?.ordinal).toBe(expectedOrdinal);
+    expect(findSegmentAt(timeline, getTripTimeMs(elapsedS))?.ordinal).toBe(
+      expectedOrdinal,
+    );
   });
 
   it.each([
@@ -55,12 +78,23 @@ describe('on a timeline with a change of file at 60 s and a gap from 120.4 to 30
     [200, 'previous', 2],
     [200, 'next', 3],
     [330, 'next', undefined],
-  ] as const)('findAdjacentSegment from %d s, %s, is segment %s', (elapsedS, direction, expectedOrdinal) => {
-    expect(findAdjacentSegment(timeline, getTripTimeMs(elapsedS), direction)?.ordinal).toBe(expectedOrdinal);
-  });
+  ] as const)(
+    'findAdjacentSegment from %d s, %s, is segment %s',
+    (elapsedS, direction, expectedOrdinal) => {
+      expect(
+        findAdjacentSegment(timeline, getTripTimeMs(elapsedS), direction)
+          ?.ordinal,
+      ).toBe(expectedOrdinal);
+    },
+  );
 
   it('buildSegmentBlocks shows the gap and not the change of file', () => {
-    expect(buildSegmentBlocks(timeline).map(({ kind }) => kind)).toEqual(['video', 'video', 'gap', 'video']);
+    expect(buildSegmentBlocks(timeline).map(({ kind }) => kind)).toEqual([
+      'video',
+      'video',
+      'gap',
+      'video',
+    ]);
   });
 });
 
@@ -73,23 +107,41 @@ describe('buildSegmentBlocks', () => {
       { fileStatus: 'damaged' },
     ]);
 
-    expect(buildSegmentBlocks(timeline).map(({ kind }) => kind)).toEqual(['deleted', 'protected', 'video', 'damaged']);
+    expect(buildSegmentBlocks(timeline).map(({ kind }) => kind)).toEqual([
+      'deleted',
+      'protected',
+      'video',
+      'damaged',
+    ]);
   });
 });
 
 describe('buildSpeedChart', () => {
   const range = { startMs: 0, endMs: 4 };
   const size = { width: 40, height: 100 };
-  const samples = [0, 50, null, 100, 25].map((speedKmh, timestampMs) => ({ timestampMs, speedKmh }));
+  const samples = [0, 50, null, 100, 25].map((speedKmh, timestampMs) => ({
+    timestampMs,
+    speedKmh,
+  }));
 
   it('breaks the line at a GPS gap', () => {
-    const chart = buildSpeedChart(samples, range, size, createUnitFormatter('metric', 'en-GB'));
+    const chart = buildSpeedChart(
+      samples,
+      range,
+      size,
+      createUnitFormatter('metric', 'en-GB'),
+    );
 
     expect(chart.linePath).toBe('M0,100L10,50M30,0L40,75');
   });
 
   it("rounds the axis up in the driver's unit", () => {
-    const chart = buildSpeedChart(samples, range, size, createUnitFormatter('imperial', 'en-GB'));
+    const chart = buildSpeedChart(
+      samples,
+      range,
+      size,
+      createUnitFormatter('imperial', 'en-GB'),
+    );
 
     expect(chart.axisMax).toBe(80);
   });

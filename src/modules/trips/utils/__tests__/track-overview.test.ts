@@ -1,6 +1,9 @@
 import { generateFixes } from '../../../../../test/factories/fix.factory';
 import { generateWindingRoute } from '../../../../../test/factories/route.factory';
-import { calculateDistanceM, type LatLng } from '../../../../shared/utils/geo.util';
+import {
+  calculateDistanceM,
+  type LatLng,
+} from '../../../../shared/utils/geo.util';
 import type { RoutePoint } from '../../../scoring';
 import { simplifyRoute } from '../route-simplification.util';
 import { createTrackOverviewBuilder } from '../track-overview.util';
@@ -14,7 +17,12 @@ function buildSummary(points: RoutePoint[]) {
 }
 
 function measureLengthM(route: LatLng[]) {
-  return route.slice(1).reduce((sum, vertex, index) => sum + calculateDistanceM(route[index], vertex), 0);
+  return route
+    .slice(1)
+    .reduce(
+      (sum, vertex, index) => sum + calculateDistanceM(route[index], vertex),
+      0,
+    );
 }
 
 describe('the overview of a 10-hour trip', () => {
@@ -34,35 +42,52 @@ describe('the overview of a 10-hour trip', () => {
 
   it('starts and ends where the trip does', () => {
     expect(calculateDistanceM(overview.route[0], points[0])).toBeLessThan(1);
-    expect(calculateDistanceM(overview.route.at(-1)!, points.at(-1)!)).toBeLessThan(1);
+    expect(
+      calculateDistanceM(overview.route.at(-1)!, points.at(-1)!),
+    ).toBeLessThan(1);
   });
 
   it('keeps 99% of the length of a winding road', () => {
-    expect(measureLengthM(overview.route) / measureLengthM(points)).toBeGreaterThan(0.99);
+    expect(
+      measureLengthM(overview.route) / measureLengthM(points),
+    ).toBeGreaterThan(0.99);
   });
 
   it('keeps peaks and dips that last one second', () => {
-    expect(overview.speeds.map(({ speedKmh }) => speedKmh)).toEqual(expect.arrayContaining([151, 149, 0]));
+    expect(overview.speeds.map(({ speedKmh }) => speedKmh)).toEqual(
+      expect.arrayContaining([151, 149, 0]),
+    );
   });
 
   it('marks a 60 s tunnel as the only gap, between its exact ends', () => {
-    const gapIndexes = overview.speeds.flatMap(({ speedKmh }, index) => (speedKmh === null ? index : []));
+    const gapIndexes = overview.speeds.flatMap(({ speedKmh }, index) =>
+      speedKmh === null ? index : [],
+    );
 
     expect(gapIndexes).toHaveLength(1);
-    expect(overview.speeds[gapIndexes[0] - 1].timestampMs).toBe(tunnelEntry.timestampMs);
-    expect(overview.speeds[gapIndexes[0] + 1].timestampMs).toBe(tunnelExit.timestampMs);
+    expect(overview.speeds[gapIndexes[0] - 1].timestampMs).toBe(
+      tunnelEntry.timestampMs,
+    );
+    expect(overview.speeds[gapIndexes[0] + 1].timestampMs).toBe(
+      tunnelExit.timestampMs,
+    );
   });
 });
 
 describe('createTrackOverviewBuilder', () => {
   it('builds an empty overview from no points', () => {
-    expect(buildSummary([])).toEqual({ overview: { route: [], speeds: [] }, thumbnailRoute: [] });
+    expect(buildSummary([])).toEqual({
+      overview: { route: [], speeds: [] },
+      thumbnailRoute: [],
+    });
   });
 
   it('keeps every speed of a short trip', () => {
     const { overview } = buildSummary(generateFixes([0, 10, 20, 15]));
 
-    expect(overview.speeds.map(({ speedKmh }) => speedKmh)).toEqual([0, 10, 20, 15]);
+    expect(overview.speeds.map(({ speedKmh }) => speedKmh)).toEqual([
+      0, 10, 20, 15,
+    ]);
   });
 
   it('shows a stretch of unknown speed as a gap and not as zero', () => {
@@ -70,33 +95,67 @@ describe('createTrackOverviewBuilder', () => {
       index === 0 || index === 11 ? fix : { ...fix, speedKmh: null },
     );
 
-    expect(buildSummary(points).overview.speeds.map(({ speedKmh }) => speedKmh)).toEqual([50, null, 50]);
+    expect(
+      buildSummary(points).overview.speeds.map(({ speedKmh }) => speedKmh),
+    ).toEqual([50, null, 50]);
   });
 
   it('stays bounded when every point follows a gap', () => {
-    const points = generateWindingRoute(TEN_HOURS_S).filter((_, index) => index % 10 === 0);
+    const points = generateWindingRoute(TEN_HOURS_S).filter(
+      (_, index) => index % 10 === 0,
+    );
 
-    expect(buildSummary(points).overview.speeds.length).toBeLessThanOrEqual(1_000);
+    expect(buildSummary(points).overview.speeds.length).toBeLessThanOrEqual(
+      1_000,
+    );
   });
 });
 
 describe('simplifyRoute', () => {
-  const toRoute = (steps: number[][]) => steps.map(([north, east]) => ({ lat: north / 1000, lng: east / 1000 }));
+  const toRoute = (steps: number[][]) =>
+    steps.map(([north, east]) => ({ lat: north / 1000, lng: east / 1000 }));
 
   it('keeps a corner and drops the vertices of straight roads', () => {
-    const route = toRoute([[0, 0], [1, 0], [2, 0], [2, 1], [2, 2]]);
+    const route = toRoute([
+      [0, 0],
+      [1, 0],
+      [2, 0],
+      [2, 1],
+      [2, 2],
+    ]);
 
-    expect(simplifyRoute(route, 10)).toEqual(toRoute([[0, 0], [2, 0], [2, 2]]));
+    expect(simplifyRoute(route, 10)).toEqual(
+      toRoute([
+        [0, 0],
+        [2, 0],
+        [2, 2],
+      ]),
+    );
   });
 
   it('keeps the turning point of a route that returns along the same road', () => {
-    const route = toRoute([[0, 0], [1, 0], [2, 0], [1, 0], [0, 0]]);
+    const route = toRoute([
+      [0, 0],
+      [1, 0],
+      [2, 0],
+      [1, 0],
+      [0, 0],
+    ]);
 
-    expect(simplifyRoute(route, 3)).toEqual(toRoute([[0, 0], [2, 0], [0, 0]]));
+    expect(simplifyRoute(route, 3)).toEqual(
+      toRoute([
+        [0, 0],
+        [2, 0],
+        [0, 0],
+      ]),
+    );
   });
 
   it('treats a straight road across the antimeridian as straight', () => {
-    const route = [179.998, 179.999, -179.999, -179.998].map(lng => ({ lat: -16.8, lng }));
+    const route = [179.998, 179.999, -179.999, -179.998].map(lng => ({
+      lat: -16.8,
+      lng,
+    }));
 
     expect(simplifyRoute(route, 10)).toEqual([route[0], route[3]]);
   });

@@ -11,6 +11,7 @@ import {
 import type { Evidence } from '../../interfaces/evidence.interface';
 import { buildSpeedChart } from '../speed-chart.util';
 import { findNearestPoint, splitAtGaps } from '../track-sample.util';
+import { formatOffsetS } from './export-format.util';
 import { type Markup, markup } from './markup.util';
 
 const CHART_SIZE = { width: 360, height: 140 };
@@ -18,12 +19,6 @@ const CHART_TICK_OFFSETS_S = [-30, -20, -10, 0, 10, 20, 30];
 const CHART_HALF_DURATION_MS = 30_000;
 const MAP_SIZE = { width: 250, height: 176 };
 const MAP_PADDING = { top: 20, right: 30, bottom: 36, left: 20 };
-
-export function formatOffsetS(offsetS: number): string {
-  return offsetS === 0
-    ? '0 s'
-    : `${offsetS < 0 ? '−' : '+'}${Math.abs(offsetS)} s`;
-}
 
 export function renderSpeedFigure({
   formatter,
@@ -50,7 +45,7 @@ export function renderSpeedFigure({
   });
   const timeTicks = CHART_TICK_OFFSETS_S.map(offsetS => {
     const x = timeScale(moment.timestampMs + offsetS * 1000);
-    return markup`<text x="${x}" y="${height + 18}" text-anchor="middle">${formatOffsetS(offsetS)}</text>`;
+    return markup`<text x="${x}" y="${height + 18}" text-anchor="middle">${formatOffsetS(offsetS, formatter)}</text>`;
   });
 
   return markup`<figure class="chart">
@@ -59,7 +54,7 @@ ${speedTicks}${timeTicks}
 <path class="area" d="${areaPath}"/><path class="line" d="${linePath}"/>
 <path class="moment-line" d="M${width / 2} -6V${height}"/>
 </svg>
-<figcaption>Speed in ${formatter.speedUnit}. The dashed line marks the moment.</figcaption>
+<figcaption>Speed in ${formatter.speedUnit}. The dashed line and the dot mark the moment.</figcaption>
 </figure>`;
 }
 
@@ -90,6 +85,6 @@ ${marker && markup`<circle class="moment-marker" cx="${marker.x}" cy="${marker.y
 <path class="scale" d="M10 ${height - 14}v5h${scale.lengthPx}v-5"/><text x="15" y="${height - 14}">${scale.label}</text>
 <text x="${width - 10}" y="18" text-anchor="end">N ↑</text>
 </svg>
-<figcaption>Route from the ring. The dot marks the moment.</figcaption>
+<figcaption>The route starts at the ring.</figcaption>
 </figure>`;
 }

@@ -8,8 +8,8 @@ import type {
 } from '../../interfaces/evidence.interface';
 import type { TimeRange } from '../../interfaces/timeline.interface';
 import { findNearestPoint } from '../track-sample.util';
-import { formatOffsetS } from './evidence-figures.util';
 import { listEvidenceGaps } from './evidence-gaps.util';
+import { formatOffsetS } from './export-format.util';
 import { type Markup, markup, type MarkupContent } from './markup.util';
 
 const SPEED_TABLE_HALF_DURATION_MS = 10_000;
@@ -55,7 +55,9 @@ export function renderSpeedTable({
         [
           formatClockTimeWithSeconds(point.timestampMs, trip.utcOffsetMin),
           formatOffsetS(
-            Math.round((point.timestampMs - moment.timestampMs) / 1000),
+            (point.timestampMs - moment.timestampMs) / 1000,
+            formatter,
+            1,
           ),
           point.speedKmh === null
             ? 'Unknown'

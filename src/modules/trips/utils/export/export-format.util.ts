@@ -4,6 +4,7 @@ import {
   formatClockTime,
   formatClockTimeWithSeconds,
 } from '../../../../shared/utils/time-format.util';
+import type { UnitFormatter } from '../../../../shared/utils/unit-formatter.util';
 
 const MS_PER_MINUTE = 60_000;
 
@@ -28,6 +29,16 @@ export function formatFullDate(
 /** "UTC+05:30" */
 export function formatUtcOffset(utcOffsetMin: number): string {
   return `UTC${utcOffsetMin < 0 ? '-' : '+'}${formatClockTime(0, Math.abs(utcOffsetMin))}`;
+}
+
+/** "−0.4 s" */
+export function formatOffsetS(
+  offsetS: number,
+  formatter: UnitFormatter,
+  fractionDigits = 0,
+): string {
+  const sign = offsetS < 0 ? '−' : '+';
+  return `${offsetS === 0 ? '' : sign}${formatter.formatNumber(Math.abs(offsetS), fractionDigits)} s`;
 }
 
 /** "2027-01-08 08:11:24 UTC" */

@@ -21,6 +21,8 @@ import { EventSheet } from './event-sheet.component';
 import { WatchButton } from './watch-button.component';
 
 const COLLAPSED_EVENT_COUNT = 8;
+/** Beyond it an event costs so little that one decimal could show 0.0. */
+const LONG_TRIP_DISTANCE_M = 200_000;
 /** On a narrower screen the row's text needs the space, and the event's sheet offers Watch. */
 const MIN_WIDTH_FOR_WATCH_BUTTON = 350;
 
@@ -60,7 +62,7 @@ export function EventList({
     const time = formatClockTime(event.timestampMs, trip.utcOffsetMin);
     const pointsLost = formatter.formatNumber(
       calculatePointsLost(event.type, trip.distanceM),
-      1,
+      trip.distanceM > LONG_TRIP_DISTANCE_M ? 2 : 1,
     );
     return (
       <ListRow

@@ -14,6 +14,9 @@ import { useUnitFormatter } from '../../preferences/hooks/use-unit-formatter.hoo
 import type { TripReview } from '../hooks/use-trip-review.hook';
 
 export const TRIP_MAP_HEIGHT = 180;
+/** More full-size markers would hide the route. */
+const MAX_FULL_SIZE_MARKER_COUNT = 5;
+const COMPACT_MARKER_SIZE = 18;
 
 /** Shows the thumbnail route until the track is loaded, and nothing for a trip without GPS. */
 export function TripMap({
@@ -33,6 +36,10 @@ export function TripMap({
     return null;
   }
 
+  const markerSize =
+    moments.length > MAX_FULL_SIZE_MARKER_COUNT
+      ? COMPACT_MARKER_SIZE
+      : undefined;
   const markers: MapMarker[] = [
     {
       id: 'start',
@@ -52,7 +59,7 @@ export function TripMap({
             id,
             position,
             accessibilityLabel: `${title} marker at ${formatClockTime(timestampMs, trip.utcOffsetMin)}`,
-            view: <IconMarker icon={icon} tone={tone} />,
+            view: <IconMarker icon={icon} tone={tone} size={markerSize} />,
             onPress: () => playback.seekTo(timestampMs),
           }
         : [],

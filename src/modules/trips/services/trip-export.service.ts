@@ -15,6 +15,7 @@ import {
 } from '../utils/incident-window.util';
 import { listMoments } from '../utils/moment.util';
 import { buildTimeline, isInRange } from '../utils/timeline.util';
+import { findNearestPoint } from '../utils/track-sample.util';
 import {
   createFileSharing,
   type FileSharing,
@@ -65,10 +66,20 @@ export function createTripExports(
     const { trip } = detail;
     await tracks.loadOverview(trip);
     const points = await tracks.listPoints(trip);
+    // An incident stores the last position known at the time. The summary states the nearest one.
+    const incidents = detail.incidents.map(incident => {
+      const { lat, lng } =
+        findNearestPoint(points, incident.timestampMs) ?? incident;
+      return { ...incident, lat, lng };
+    });
     const file = await directory.writeTextFile({
       fileName: formatExportFileName(trip, trip.startedAt, 'route.gpx'),
       mediaType: 'application/gpx+xml',
-      content: renderGpx(trip, points, listMoments(detail, formatter)),
+      content: renderGpx(
+        trip,
+        points,
+        listMoments({ ...detail, incidents }, formatter),
+      ),
     });
     return { file, points };
   }

@@ -10,9 +10,8 @@ import type { TripReview } from '../../hooks/use-trip-review.hook';
 import { PlayButton } from './play-button.component';
 import { Scrubber } from './scrubber.component';
 import { SegmentVideo } from './segment-video.component';
-import { TimelineFooter } from './timeline-footer.component';
 
-const CHART_HEIGHT = 28;
+const CHART_HEIGHT = 24;
 const SEEK_STEP_S = SEEK_STEP_MS / 1000;
 
 interface FullScreenPlayerProps {
@@ -29,7 +28,7 @@ export function FullScreenPlayer({
   const styles = useStyles();
   const navigation = useNavigation();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const [isTimelineVisible, setIsTimelineVisible] = useState(true);
 
   usePreventRemove(true, onExit);
   useEffect(() => {
@@ -47,40 +46,50 @@ export function FullScreenPlayer({
       <SegmentVideo playback={playback} />
       <Pressable
         role="button"
-        aria-label={areControlsVisible ? 'Hide controls' : 'Show controls'}
-        onPress={() => setAreControlsVisible(!areControlsVisible)}
-        style={styles.videoTarget}
+        aria-label={isTimelineVisible ? 'Hide timeline' : 'Show timeline'}
+        onPress={() => setIsTimelineVisible(!isTimelineVisible)}
+        style={StyleSheet.absoluteFill}
       />
-      <IconButton
-        icon="contract"
-        iconSize={18}
-        label="Exit full screen"
-        isOverlay
-        onPress={onExit}
-        style={[styles.exitButton, { top, right }]}
-      />
-      {areControlsVisible && (
+      {/* These lie over the sky, so that in landscape the road stays in view. */}
+      <View
+        style={[
+          styles.topControls,
+          { marginTop: top, marginRight: right, marginLeft: left },
+        ]}
+      >
+        <PlayButton review={review} />
+        <IconButton
+          icon="contract"
+          iconSize={18}
+          label="Exit full screen"
+          isOverlay
+          onPress={onExit}
+        />
+      </View>
+      {isTimelineVisible && (
         <View
           style={[
             styles.panel,
-            { paddingRight: right, paddingBottom: bottom, paddingLeft: left },
+            {
+              paddingRight: right + SPACING.small,
+              paddingBottom: bottom + SPACING.small,
+              paddingLeft: left + SPACING.small,
+            },
           ]}
         >
-          <View style={styles.buttons}>
-            <TextButton
-              label={`−${SEEK_STEP_S} s`}
-              aria-label={`Back ${SEEK_STEP_S} seconds`}
-              onPress={() => seekBy(-SEEK_STEP_MS)}
-            />
-            <PlayButton review={review} />
-            <TextButton
-              label={`+${SEEK_STEP_S} s`}
-              aria-label={`Forward ${SEEK_STEP_S} seconds`}
-              onPress={() => seekBy(SEEK_STEP_MS)}
-            />
+          <TextButton
+            label={`−${SEEK_STEP_S} s`}
+            aria-label={`Back ${SEEK_STEP_S} seconds`}
+            onPress={() => seekBy(-SEEK_STEP_MS)}
+          />
+          <View style={styles.scrubber}>
+            <Scrubber review={review} chartHeight={CHART_HEIGHT} />
           </View>
-          <Scrubber review={review} chartHeight={CHART_HEIGHT} />
-          <TimelineFooter review={review} />
+          <TextButton
+            label={`+${SEEK_STEP_S} s`}
+            aria-label={`Forward ${SEEK_STEP_S} seconds`}
+            onPress={() => seekBy(SEEK_STEP_MS)}
+          />
         </View>
       )}
     </View>
@@ -88,15 +97,21 @@ export function FullScreenPlayer({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  screen: { backgroundColor: colors.videoBackground },
-  videoTarget: { flex: 1 },
-  exitButton: { position: 'absolute', margin: SPACING.gap },
-  panel: { backgroundColor: colors.overlayPanel },
-  buttons: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: SPACING.small,
-    paddingHorizontal: SPACING.gap,
-    paddingTop: 4,
+  screen: {
+    justifyContent: 'space-between',
+    backgroundColor: colors.videoBackground,
   },
+  topControls: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    gap: SPACING.small,
+    padding: SPACING.gap,
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    backgroundColor: colors.overlayPanel,
+  },
+  scrubber: { flex: 1 },
 }));

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit/array';
 import { type RefObject, useRef, useState } from 'react';
 import { useWindowDimensions, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -58,9 +59,11 @@ export function useTripDetailViewModel(
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [isExportSheetOpen, setIsExportSheetOpen] = useState(false);
 
-  const times = [trip.startedAt, trip.endedAt ?? trip.startedAt]
-    .map(timestampMs => formatClockTime(timestampMs, trip.utcOffsetMin))
-    .join('–');
+  const times = uniq(
+    [trip.startedAt, trip.endedAt ?? trip.startedAt].map(timestampMs =>
+      formatClockTime(timestampMs, trip.utcOffsetMin),
+    ),
+  ).join('–');
 
   return {
     title: formatTripTitle(trip),

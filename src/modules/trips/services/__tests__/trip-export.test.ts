@@ -193,6 +193,17 @@ describe('the evidence summary', () => {
     );
   });
 
+  it("states the same position as the route's waypoint", async () => {
+    const { exportEvidence } = await createExportableTrip({
+      incidents: [{ timestampMs: getTripTimeMs(30) }],
+    });
+
+    const { files, summary } = await exportEvidence();
+
+    expect(summary).toContain('Position 53.35375, -6.26000');
+    expect(files[1].text).toContain('<wpt lat="53.353747" lon="-6.260000">');
+  });
+
   it('states where the moment is in the video', async () => {
     const { exportEvidence } = await createExportableTrip({
       segments: [{}, {}],

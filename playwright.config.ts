@@ -24,7 +24,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   webServer: {
-    command: 'tsx test/e2e/support/start-servers.ts',
+    command: 'node --import tsx test/e2e/support/start-servers.ts',
     url: `${API_URL}/health`,
     reuseExistingServer: Boolean(process.env.E2E_REUSE_SERVERS),
     timeout: 240_000,

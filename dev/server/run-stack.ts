@@ -62,13 +62,13 @@ export async function runStack({ ports, host, variables, shouldWatch, onReady }:
     [
       ...Object.entries(pythonModules).map(([name, moduleArguments]) => ({
         name,
-        command: `python -m ${moduleArguments}`,
+        command: `exec python -m ${moduleArguments}`,
         cwd: SERVER_DIRECTORY,
         env,
       })),
       {
         name: 'preview',
-        command: shouldWatch ? `vite --logLevel warn --port ${ports.preview}` : `vite build --logLevel error && vite preview --logLevel silent --port ${ports.preview}`,
+        command: shouldWatch ? `exec vite --logLevel warn --port ${ports.preview}` : `vite build --logLevel error && exec vite preview --logLevel silent --port ${ports.preview}`,
         cwd: PROJECT_DIRECTORY,
  env: { PREVIEW_API_URL: getLoopbackUrl(ports.api), PREVIEW_RELAY_URL: getLoopbackUrl(ports.relay) },
       },

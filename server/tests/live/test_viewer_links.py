@@ -5,6 +5,7 @@ from clearmile.database import db
 from clearmile.live import links
 from clearmile.live.models import ViewerLink
 from tests.accounts import PASSWORD, create_account
+from tests.uploads import SyncClient
 
 
 def test_invitation_normalizes_the_email(api, driver):
@@ -148,3 +149,13 @@ def test_account_deletion_removes_a_pending_link(api, client, driver, viewer, ca
     client.post("/account/deletion", json={"password": PASSWORD}, headers=headers)
 
     assert db.session.scalars(select(ViewerLink)).all() == []
+
+
+@pytest.mark.usefixtures("link_id")
+def test_accepted_viewer_reaches_no_trip(client, driver, viewer):
+    trip = SyncClient(client, driver).create_trip()
+    viewer_client = SyncClient(client, viewer)
+
+    assert viewer_client.send("GET", "/trips").json["trips"] == []
+    assert viewer_client.pull_changes()["trips"] == []
+    assert viewer_client.send("GET", f"/trips/{trip['id']}/points").status_code == 404

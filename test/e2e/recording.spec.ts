@@ -87,7 +87,7 @@ test('a double tap on Record and on Stop makes one trip', async ({
 
   await page.getByRole('button', { name: 'Record', exact: true }).dblclick();
   await expect(page.getByRole('button', { name: 'Stop' })).toBeVisible();
-  await phone.driveVehicle(3);
+  await phone.driveVehicle(5);
   await page.getByRole('button', { name: 'Stop' }).dblclick();
 
   await expect(page.getByText('Clip 1 of 1')).toBeVisible();

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
@@ -9,11 +10,14 @@ import {
 } from '../../../shared/components';
 import { createThemedStyles, SPACING, useTheme } from '../../../shared/theme';
 import { usePermissions } from '../../permissions/hooks/use-permissions.hook';
+import { StorageWarningBanner } from '../../storage/components/storage-warning-banner.component';
 import { useStartTrip } from '../hooks/use-start-trip.hook';
 
 const ICON_SIZE = 30;
 
+/** Starts a trip. A storage warning follows it directly, where it is seen before the trip. */
 export function RecordButton(): ReactElement {
+  const navigation = useNavigation();
   const styles = useStyles();
   const { colors } = useTheme();
   const { openSettings } = usePermissions();
@@ -49,6 +53,9 @@ export function RecordButton(): ReactElement {
           {label}
         </AppText>
       </Touchable>
+      {!isDisabled && (
+        <StorageWarningBanner onPress={() => navigation.navigate('Storage')} />
+      )}
       <ConfirmSheet
         isOpen={isLocationDenied}
         title="Allow location to record"

@@ -52,23 +52,24 @@ async function recoverTrip(
   ];
   const events = Object.values(keyBy(eventVersions, getEventKey));
   const incidents = await listIncidents(database, trip.id);
+  const analysis = analyzer.buildAnalysis();
+  const lastActivityMs = Math.max(
+    trip.startedAt,
+    analysis.totals.lastPoint?.timestampMs ?? 0,
+    ...incidents.map(incident => incident.timestampMs),
+  );
+
   await executeBatch(database, [
     ...events.map(event => buildEventUpsert(database, trip.id, event)),
-    ...(await buildSegmentRecovery(dependencies, trip.id)),
+    ...(await buildSegmentRecovery(dependencies, trip.id, lastActivityMs)),
     ...incidents.map(incident => buildSegmentProtection(database, incident)),
   ]);
 
-  const analysis = analyzer.buildAnalysis();
-  const endedAt = Math.max(
-    trip.startedAt,
-    analysis.totals.lastPoint?.timestampMs ?? 0,
-    (await findVideoEndMs(database, trip.id)) ?? 0,
-    ...incidents.map(incident => incident.timestampMs),
-  );
+  const videoEndMs = await findVideoEndMs(database, trip.id);
   await finaliseTrip(dependencies, {
     trip,
     state: 'interrupted',
-    endedAt,
+    endedAt: Math.max(lastActivityMs, videoEndMs ?? 0),
     analysis,
   });
 }

@@ -13,11 +13,13 @@ import { estimateDurationMs } from '../utils/segment-duration.util';
 
 /**
  * Returns the statements that close the rows which a kill left open. Rows that were created ahead
- * and never written to are deleted, with their empty files.
+ * and never written to are deleted, with their empty files. `lastActivityMs` is the latest time at
+ * which the app is known to have run.
  */
 export async function buildSegmentRecovery(
   { adapters: { fileSystem }, database, preferences }: RecordingDependencies,
   tripId: string,
+  lastActivityMs: number,
 ): Promise<WriteStatement[]> {
   const { quality } = preferences.getPreferences();
   const deletes: WriteStatement[] = [];
@@ -36,12 +38,17 @@ export async function buildSegmentRecovery(
   const updates = writtenSegments.map(({ id, startedAt, sizeBytes }, index) => {
     // Recorders never overlap, so a file with a written successor had been closed.
     const successor = writtenSegments.at(index + 1);
+    // A static scene is encoded below the bitrate, so the size alone could hide the last seconds.
+    const endMs =
+      successor?.startedAt ??
+      Math.max(
+        lastActivityMs,
+        startedAt + estimateDurationMs(sizeBytes, quality),
+      );
     return buildSegmentUpdate(database, id, {
       sizeBytes,
       fileStatus: successor ? 'closed' : 'damaged',
-      durationMs: successor
-        ? clamp(successor.startedAt - startedAt, 1, SEGMENT_DURATION_MS)
-        : estimateDurationMs(sizeBytes, quality),
+      durationMs: clamp(endMs - startedAt, 1, SEGMENT_DURATION_MS),
     });
   });
   return [...deletes, ...updates];

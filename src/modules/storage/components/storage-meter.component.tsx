@@ -10,7 +10,6 @@ import {
   describeRemainingTime,
   describeUsage,
 } from '../utils/storage-text.util';
-import { StorageWarningBanner } from './storage-warning-banner.component';
 import { UsageMeter } from './usage-meter.component';
 
 export function StorageMeter(): ReactElement | null {
@@ -24,19 +23,16 @@ export function StorageMeter(): ReactElement | null {
   const summary = `${describeUsage(state, formatter)} · ${describeRemainingTime(state)}`;
   const openStorage = (): void => navigation.navigate('Storage');
   return (
-    <>
-      <Card aria-label={`Storage: ${summary}`} onPress={openStorage}>
-        <View style={styles.heading}>
-          <Icon name="film-outline" color="primary" />
-          <AppText variant="title" style={styles.title}>
-            Storage
-          </AppText>
-          <AppText variant="caption">{summary}</AppText>
-        </View>
-        <UsageMeter state={state} />
-      </Card>
-      <StorageWarningBanner state={state} onPress={openStorage} />
-    </>
+    <Card aria-label={`Storage: ${summary}`} onPress={openStorage}>
+      <View style={styles.heading}>
+        <Icon name="film-outline" color="primary" />
+        <AppText variant="title" style={styles.title}>
+          Storage
+        </AppText>
+        <AppText variant="caption">{summary}</AppText>
+      </View>
+      <UsageMeter state={state} />
+    </Card>
   );
 }
 

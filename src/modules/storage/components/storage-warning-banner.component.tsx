@@ -1,11 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 
 import { Banner } from '../../../shared/components';
+import { useStorageState } from '../hooks/use-storage-state.hook';
 import type { StorageWarning } from '../interfaces/storage.interface';
-import {
-  selectStorageWarning,
-  type StorageState,
-} from '../utils/storage-usage.util';
+import { selectStorageWarning } from '../utils/storage-usage.util';
 
 const WARNING_BANNERS: Record<StorageWarning, ComponentProps<typeof Banner>> = {
   disk_full: {
@@ -37,14 +35,13 @@ const WARNING_BANNERS: Record<StorageWarning, ComponentProps<typeof Banner>> = {
 };
 
 interface StorageWarningBannerProps {
-  state: StorageState;
   onPress?: () => void;
 }
 
 export function StorageWarningBanner({
-  state,
   onPress,
 }: StorageWarningBannerProps): ReactElement | null {
-  const warning = selectStorageWarning(state);
+  const state = useStorageState();
+  const warning = state && selectStorageWarning(state);
   return warning && <Banner {...WARNING_BANNERS[warning]} onPress={onPress} />;
 }

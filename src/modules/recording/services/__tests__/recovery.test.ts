@@ -54,6 +54,19 @@ describe('recovery after a kill', () => {
     expect(app.adapters.fileSystem.listFiles()).toHaveLength(2);
   });
 
+  it('extends a damaged segment to the last fix when its file is smaller than the bitrate implies', async () => {
+    const app = await startTestRecording();
+    await app.driveFor(20);
+    const [{ localUri }] = await app.listSegments();
+    await app.adapters.fileSystem.seedFile(localUri!, 1e6);
+
+    const relaunched = await app.relaunchApp();
+
+    expect(await relaunched.listSegments()).toMatchObject([
+      { durationMs: 20_000 },
+    ]);
+  });
+
   it('tells the driver at each launch until the notice is acknowledged', async () => {
     const secondLaunch = await (await killAfterDrive()).relaunchApp();
     expect(await secondLaunch.recovery.findRecoveredTrip()).toEqual(

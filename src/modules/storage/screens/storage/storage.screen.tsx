@@ -40,7 +40,7 @@ export function StorageScreen(): ReactElement {
         ListHeaderComponent={
           <View style={styles.header}>
             {state && <UsageCard state={state} />}
-            {state && <StorageWarningBanner state={state} />}
+            <StorageWarningBanner />
             <StorageSettings />
             {backupMessage !== null && (
               <Banner icon="cloud-offline-outline" message={backupMessage} />

@@ -110,6 +110,12 @@ describe('on iOS', () => {
     },
   );
 
+  it('has the usage dictionary that checkLocationAccuracy requires', () => {
+    expect(infoPlist).toContain(
+      '<key>NSLocationTemporaryUsageDescriptionDictionary</key>',
+    );
+  });
+
   it('declares the location background mode', () => {
     expect(infoPlist).toMatch(
       /<key>UIBackgroundModes<\/key>\s*<array>\s*<string>location</,

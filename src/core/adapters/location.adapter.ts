@@ -4,10 +4,17 @@ import BackgroundGeolocation, {
   type Subscription,
 } from 'react-native-background-geolocation';
 
-import type { Fix, LocationTracker } from '../interfaces/location.interface';
+import type { CrashReporter } from '../interfaces/crash-reporter.interface';
+import type {
+  Fix,
+  LocationTracker,
+  TrackingOptions,
+} from '../interfaces/location.interface';
+import { createFixClockAligner } from './fix-clock-aligner';
 
 const KMH_PER_MPS = 3.6;
 const FIX_INTERVAL_MS = 1000;
+const PACE_RETRY_DELAY_MS = 5000;
 
 /** Turns off the library's filters and power saving: scoring needs every raw fix, when parked too. */
 const TRACKING_CONFIG: Config = {
@@ -48,49 +55,80 @@ function toFix({ timestamp, coords }: Location): Fix {
   };
 }
 
-async function configureTracking(): Promise<void> {
+function buildTripConfig({
+  title,
+  body,
+}: TrackingOptions['notification']): Config {
+  return {
+    ...TRACKING_CONFIG,
+    app: {
+      ...TRACKING_CONFIG.app,
+      notification: {
+        title,
+        text: body,
+        channelName: 'Trip recording',
+        smallIcon: 'drawable/ic_notification',
+        sticky: true,
+      },
+    },
+  };
+}
+
+/** After a crash the library restores its state and would track without a trip. */
+async function stopRestoredTracking(): Promise<void> {
   const state = await BackgroundGeolocation.ready(TRACKING_CONFIG);
-  // After a crash the library restores its state and would track without a trip.
   if (state.enabled) {
     await BackgroundGeolocation.stop();
   }
 }
 
-export function createLocationTracker(): LocationTracker {
-  const configuration = configureTracking();
+export function createLocationTracker(
+  crashReporter: CrashReporter,
+): LocationTracker {
+  const initialization = stopRestoredTracking().catch(
+    crashReporter.reportError,
+  );
   let subscription: Subscription | undefined;
+  let alignFix = createFixClockAligner();
+
+  /** The library starts in its stationary state, which delivers no continuous fixes. */
+  function enterMovingState(ownSubscription: Subscription): void {
+    if (subscription === ownSubscription) {
+      BackgroundGeolocation.changePace(true).catch(() =>
+        setTimeout(
+          () => enterMovingState(ownSubscription),
+          PACE_RETRY_DELAY_MS,
+        ),
+      );
+    }
+  }
 
   return {
     async startTracking({ notification, onFix }) {
-      await configuration;
+      await initialization;
       subscription?.remove();
       subscription = BackgroundGeolocation.onLocation(
         location => {
-          if (!location.sample) {
-            onFix(toFix(location));
+          const fix = location.sample
+            ? null
+            : alignFix(toFix(location), Date.now());
+          if (fix) {
+            onFix(fix);
           }
         },
         // Without a failure callback, the library passes error objects to the callback above.
         () => {},
       );
-      await BackgroundGeolocation.setConfig({
-        app: {
-          notification: {
-            title: notification.title,
-            text: notification.body,
-            channelName: 'Trip recording',
-            smallIcon: 'drawable/ic_notification',
-            sticky: true,
-          },
-        },
-      });
+      // Android removes the native listeners with the activity, and only `ready` adds them again.
+      await BackgroundGeolocation.ready(buildTripConfig(notification));
       await BackgroundGeolocation.start();
       // changePace can wait for a first position, which must not delay a trip that starts in a garage.
-      BackgroundGeolocation.changePace(true).catch(() => {});
+      enterMovingState(subscription);
     },
     async stopTracking() {
       subscription?.remove();
       subscription = undefined;
+      alignFix = createFixClockAligner();
       await BackgroundGeolocation.stop();
     },
   };

@@ -35,7 +35,7 @@ export function createNativeAdapters(): Adapters {
     Platform.OS === 'ios' || Boolean(Config.GOOGLE_MAPS_API_KEY);
 
   return {
-    alertSound: createAlertSound(),
+    alertSound: createAlertSound(crashReporter),
     appLifecycle: createAppLifecycle(),
     camera,
     clock,
@@ -45,7 +45,7 @@ export function createNativeAdapters(): Adapters {
     fileSystem: createFileSystem(crashReporter),
     fileTransfer,
     keyValueStorage,
-    location: createLocationTracker(),
+    location: createLocationTracker(crashReporter),
     motion,
     network: createNetwork(),
     notifications,

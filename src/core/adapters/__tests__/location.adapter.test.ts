@@ -23,10 +23,21 @@ const COORDS = {
   heading: 90,
 };
 
+const OPTIONS = {
+  notification: { title: 'Recording', body: '' },
+  onFix: () => {},
+};
+const crashReporter = { reportError: jest.fn() };
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers();
+});
+
 async function translateLocation(location) {
   const fixes = [];
-  await createLocationTracker().startTracking({
-    notification: { title: 'Recording', body: '' },
+  await createLocationTracker(crashReporter).startTracking({
+    ...OPTIONS,
     onFix: fix => fixes.push(fix),
   });
   BackgroundGeolocation.onLocation.mock.lastCall[0](location);
@@ -69,8 +80,53 @@ it('drops sample locations', async () => {
 it('stops tracking that a crash left enabled', async () => {
   BackgroundGeolocation.ready.mockResolvedValueOnce({ enabled: true });
 
-  createLocationTracker();
-  await new Promise(setImmediate);
+  createLocationTracker(crashReporter);
+  await jest.runAllTimersAsync();
 
   expect(BackgroundGeolocation.stop).toHaveBeenCalledTimes(1);
+});
+
+it('calls ready at each start, because a destroyed activity removes the native listeners', async () => {
+  const tracker = createLocationTracker(crashReporter);
+  await tracker.startTracking(OPTIONS);
+  BackgroundGeolocation.ready.mockClear();
+
+  await tracker.startTracking(OPTIONS);
+
+  expect(BackgroundGeolocation.ready.mock.calls).toMatchObject([
+    [
+      {
+        geolocation: { distanceFilter: 0 },
+        app: { stopOnTerminate: true, notification: { title: 'Recording' } },
+      },
+    ],
+  ]);
+});
+
+it('starts tracking after ready failed at launch', async () => {
+  BackgroundGeolocation.ready.mockRejectedValueOnce(new Error('ready_error'));
+
+  await createLocationTracker(crashReporter).startTracking(OPTIONS);
+
+  expect(BackgroundGeolocation.start).toHaveBeenCalledTimes(1);
+});
+
+it('retries changePace after a failure', async () => {
+  BackgroundGeolocation.changePace.mockRejectedValueOnce(new Error('408'));
+
+  await createLocationTracker(crashReporter).startTracking(OPTIONS);
+  await jest.runAllTimersAsync();
+
+  expect(BackgroundGeolocation.changePace).toHaveBeenCalledTimes(2);
+});
+
+it('does not retry changePace after stopTracking', async () => {
+  BackgroundGeolocation.changePace.mockRejectedValueOnce(new Error('408'));
+  const tracker = createLocationTracker(crashReporter);
+
+  await tracker.startTracking(OPTIONS);
+  await tracker.stopTracking();
+  await jest.runAllTimersAsync();
+
+  expect(BackgroundGeolocation.changePace).toHaveBeenCalledTimes(1);
 });

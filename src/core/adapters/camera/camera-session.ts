@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { withTimeout } from 'es-toolkit/promise';
 import {
   type CameraPreviewOutput,
@@ -10,7 +11,7 @@ import type {
 } from '../../interfaces/camera.interface';
 import type { Observable } from '../../state/observable';
 import { connectOutputs } from './camera-outputs';
-import { startFrameEncoder } from './frame-encoder';
+import { createFrameEncoder } from './frame-encoder';
 import { createSegmentRecorder } from './segment-recorder';
 
 const START_TIMEOUT_MS = 10_000;
@@ -54,7 +55,7 @@ export async function openCameraSession(
   try {
     const { controller, previewOutput, videoOutput, frameOutput } =
       await connectOutputs(session, options);
-    const frameEncoder = frameOutput && startFrameEncoder(frameOutput);
+    const frameEncoder = frameOutput && createFrameEncoder(frameOutput);
     orientationManager.startOrientationUpdates(orientation => {
       if (frameOutput) {
         frameOutput.outputOrientation = orientation;
@@ -88,7 +89,8 @@ export async function openCameraSession(
         ),
     };
   } catch (error) {
-    await closeSession();
+    // Closing can fail for the same cause, and must not replace `error`.
+    await closeSession().catch(noop);
     throw error;
   }
 }

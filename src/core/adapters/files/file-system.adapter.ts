@@ -7,8 +7,22 @@ import { deleteAbsolutePath, resolvePath } from './native-paths';
 
 const { fs, ios } = ReactNativeBlobUtil;
 
+const BYTE_ORDER_MARK = '\uFEFF';
+const BYTE_ORDER_MARK_BASE64 = '77u/';
+
 function hasPath(path: string): Promise<boolean> {
   return fs.exists(resolvePath(path));
+}
+
+/** NSString drops a leading byte order mark, without which Excel misreads a UTF-8 CSV file. */
+async function writeTextFile(path: string, content: string): Promise<void> {
+  const absolutePath = resolvePath(path);
+  if (content.startsWith(BYTE_ORDER_MARK)) {
+    await fs.writeFile(absolutePath, BYTE_ORDER_MARK_BASE64, 'base64');
+    await fs.appendFile(absolutePath, content.slice(1), 'utf8');
+  } else {
+    await fs.writeFile(absolutePath, content, 'utf8');
+  }
 }
 
 export function createFileSystem(crashReporter: CrashReporter): FileSystem {
@@ -31,9 +45,7 @@ export function createFileSystem(crashReporter: CrashReporter): FileSystem {
     getFileSize: async path =>
       (await hasPath(path)) ? (await fs.stat(resolvePath(path))).size : null,
     calculateSha256: path => fs.hash(resolvePath(path), 'sha256'),
-    async writeTextFile(path, content) {
-      await fs.writeFile(resolvePath(path), content, 'utf8');
-    },
+    writeTextFile,
     async copyFile(sourcePath, targetPath) {
       await fs.cp(resolvePath(sourcePath), resolvePath(targetPath));
     },

@@ -1,4 +1,8 @@
-import ReactNativeBlobUtil from 'react-native-blob-util';
+import { debounce } from 'es-toolkit/function';
+import ReactNativeBlobUtil, {
+  type FetchBlobResponse,
+  type StatefulPromise,
+} from 'react-native-blob-util';
 
 import type { FileTransfer } from '../../interfaces/file-transfer.interface';
 import { createSerialQueue } from '../../state/serial-queue';
@@ -12,6 +16,22 @@ import {
 const SLICE_PATH = resolveCachePath('upload-slice');
 const runSerially = createSerialQueue();
 
+const STALL_TIMEOUT_MS = 60_000;
+
+/** On Android the library sets no timeout for sending a body or for downloading to a file. */
+async function waitForResponse(
+  request: StatefulPromise<FetchBlobResponse>,
+): Promise<FetchBlobResponse> {
+  const restartTimeout = debounce(() => request.cancel(), STALL_TIMEOUT_MS);
+  request.progress(restartTimeout).uploadProgress(restartTimeout);
+  restartTimeout();
+  try {
+    return await request;
+  } finally {
+    restartTimeout.cancel();
+  }
+}
+
 export const fileTransfer: FileTransfer = {
   uploadRange: ({ path, startByte, endByte }, { url, headers }) =>
     runSerially(async () => {
@@ -22,11 +42,13 @@ export const fileTransfer: FileTransfer = {
           startByte,
           endByte,
         );
-        const response = await ReactNativeBlobUtil.fetch(
-          'PUT',
-          url,
-          { 'Content-Type': 'application/octet-stream', ...headers },
-          ReactNativeBlobUtil.wrap(SLICE_PATH),
+        const response = await waitForResponse(
+          ReactNativeBlobUtil.fetch(
+            'PUT',
+            url,
+            { 'Content-Type': 'application/octet-stream', ...headers },
+            ReactNativeBlobUtil.wrap(SLICE_PATH),
+          ),
         );
         return { status: response.info().status, body: await response.text() };
       } finally {
@@ -34,9 +56,11 @@ export const fileTransfer: FileTransfer = {
       }
     }),
   async downloadFile({ url, headers }, path) {
-    const response = await ReactNativeBlobUtil.config({
-      path: resolvePath(path),
-    }).fetch('GET', url, headers);
+    const response = await waitForResponse(
+      ReactNativeBlobUtil.config({
+        path: resolvePath(path),
+      }).fetch('GET', url, headers),
+    );
     return { status: response.info().status };
   },
 };

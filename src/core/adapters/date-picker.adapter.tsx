@@ -2,8 +2,10 @@ import DateTimePicker, {
   DateTimePickerAndroid,
 } from '@react-native-community/datetimepicker';
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
+import { TextButton } from '../../shared/components';
+import { useTheme } from '../../shared/theme';
 import type { DatePickerProps } from '../interfaces/views.interface';
 
 function AndroidDateDialog({
@@ -37,18 +39,27 @@ function IosCalendar({
   accessibilityLabel,
   onSelect,
 }: DatePickerProps): ReactElement {
+  const { colors } = useTheme();
   return (
-    <DateTimePicker
-      mode="date"
-      display="inline"
-      value={value}
-      minimumDate={minimumDate}
-      maximumDate={maximumDate}
-      accessibilityLabel={accessibilityLabel}
-      onValueChange={(_event, date) => onSelect(date)}
-    />
+    <>
+      <DateTimePicker
+        mode="date"
+        display="inline"
+        value={value}
+        minimumDate={minimumDate}
+        maximumDate={maximumDate}
+        accentColor={colors.primary}
+        accessibilityLabel={accessibilityLabel}
+        onValueChange={(_event, date) => onSelect(date)}
+        style={styles.calendar}
+      />
+      {/* UIDatePicker emits no event for a tap on the day that is already selected. */}
+      <TextButton label="Use this day" onPress={() => onSelect(value)} />
+    </>
   );
 }
 
 export const DatePicker =
   Platform.OS === 'ios' ? IosCalendar : AndroidDateDialog;
+
+const styles = StyleSheet.create({ calendar: { alignSelf: 'center' } });

@@ -1,5 +1,5 @@
 import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import MapView, {
   type LatLng as Coordinate,
   Marker,
@@ -30,7 +30,7 @@ function VehicleMarker({
         anchor={CENTRE_ANCHOR}
         zIndex={1}
       >
-        {view}
+        <View collapsable={false}>{view}</View>
       </Marker>
     )
   );
@@ -125,7 +125,8 @@ export function TileMap({
           accessibilityLabel={marker.accessibilityLabel}
           onPress={marker.onPress}
         >
-          {marker.view}
+          {/* A marker takes its size from one native child, so Fabric must not flatten it. */}
+          <View collapsable={false}>{marker.view}</View>
         </Marker>
       ))}
       {vehicle && <VehicleMarker {...vehicle} />}

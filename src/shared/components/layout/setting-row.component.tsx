@@ -25,16 +25,16 @@ function SettingLabel({
     <>
       <Icon name={icon} size={21} color={tone} />
       <View style={styles.texts}>
-        <View style={styles.labelLine}>
+        <View style={description ? styles.describedLabel : styles.label}>
           <AppText>{label}</AppText>
-          {value ? (
-            <AppText color="textMuted" numberOfLines={2}>
-              {value}
-            </AppText>
+          {description ? (
+            <AppText variant="caption">{description}</AppText>
           ) : null}
         </View>
-        {description ? (
-          <AppText variant="caption">{description}</AppText>
+        {value ? (
+          <AppText color="textMuted" numberOfLines={2}>
+            {value}
+          </AppText>
         ) : null}
       </View>
     </>
@@ -100,9 +100,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.card,
     paddingVertical: 10,
   },
-  texts: { flex: 1 },
+  label: { flexShrink: 1 },
+  describedLabel: { flexGrow: 1, flexBasis: '55%' },
   // A value that does not fit beside its label moves under it.
-  labelLine: {
+  texts: {
+    flex: 1,
+    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',

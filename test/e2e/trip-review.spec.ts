@@ -45,9 +45,12 @@ function buildTripRows(
   };
 }
 
-async function openTrip(phone: Phone): Promise<void> {
+async function openTrip(
+  phone: Phone,
+  title = /^(Morning|Afternoon|Evening|Night) trip/,
+): Promise<void> {
   await phone.openTab('History');
-  await phone.pressButton(/^(Morning|Afternoon|Evening|Night) trip/);
+  await phone.pressButton(title);
 }
 
 function getVideoTimeS(page: Page): Promise<number> {
@@ -170,12 +173,15 @@ test.describe('a trip with three clips and a hard brake', () => {
     await expect(page.getByRole('heading', { name: 'Why 95' })).toBeVisible();
   });
 
-  test('keeps the vehicle, the protection and a note typed just before a kill', async ({
+  test('keeps a place name, the vehicle, the protection and a note typed just before a kill', async ({
     phone,
     page,
   }) => {
     const protectSwitch = page.getByRole('switch', { name: 'Protect' });
     const note = page.getByRole('textbox', { name: 'Note' });
+    await phone.pressButton(/^Start/);
+    await page.getByRole('textbox', { name: 'Place name' }).fill('Depot');
+    await phone.pressButton('Save place');
     await phone.pressButton(/^Vehicle/);
     await page.getByRole('radio', { name: 'Van 2' }).click();
     await protectSwitch.click();
@@ -183,7 +189,7 @@ test.describe('a trip with three clips and a hard brake', () => {
     await note.fill('Roadworks on the bridge');
 
     await phone.relaunchApp();
-    await openTrip(phone);
+    await openTrip(phone, /^Depot →/);
 
     await expect(
       page.getByRole('button', { name: 'Vehicle Van 2' }),

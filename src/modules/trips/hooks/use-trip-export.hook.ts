@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useAdapters } from '../../../core/adapters.context';
+import { showToast } from '../../../shared/components';
 import { useUnitFormatter } from '../../preferences/hooks/use-unit-formatter.hook';
 import type { Moment } from '../interfaces/moment.interface';
 import type { TimelineSegment } from '../interfaces/timeline.interface';
 import type { TripDetail } from '../interfaces/trip.interface';
 import { useTripServices } from '../trips.context';
 import { DownloadError } from '../utils/download-error.util';
+import { buildTimeline, hasVideoAt } from '../utils/timeline.util';
 
 type ExportRequest =
   | { kind: 'segment'; segment: TimelineSegment }
@@ -35,6 +37,17 @@ export function useTripExport(detail: TripDetail): TripExporter {
           return shareRoute(detail, formatter);
         case 'evidence':
           return shareEvidence(detail, { ...request, formatter });
+      }
+    },
+    onMutate(request) {
+      if (
+        request.kind === 'evidence' &&
+        !hasVideoAt(buildTimeline(detail), request.moment.timestampMs)
+      ) {
+        showToast(
+          'This evidence has no video of the moment. Its summary says why.',
+          'info',
+        );
       }
     },
     onError(error) {

@@ -2,7 +2,7 @@ import type { Adapters } from '../../../core/interfaces/adapters.interface';
 import type { SharedFile } from '../../../core/interfaces/share-sheet.interface';
 import { createId } from '../../../shared/utils/id.util';
 
-export interface TextFile {
+interface TextFile {
   fileName: string;
   mediaType: string;
   content: string;

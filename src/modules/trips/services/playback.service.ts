@@ -13,7 +13,11 @@ import type {
   Timeline,
   TimelineSegment,
 } from '../interfaces/timeline.interface';
-import { findSegmentAt, isSegmentAvailable } from '../utils/timeline.util';
+import {
+  findSegmentAt,
+  hasVideoAt,
+  isSegmentAvailable,
+} from '../utils/timeline.util';
 import {
   createSegmentLoader,
   isSameFile,
@@ -71,11 +75,6 @@ export function createPlayback(
     playheadMs.setValue(
       clamp(Math.round(timestampMs), timeline.startMs, timeline.endMs),
     );
-  }
-
-  function hasVideoAt(timestampMs: number): boolean {
-    const segment = findSegmentAt(timeline, timestampMs);
-    return segment !== null && isSegmentAvailable(segment);
   }
 
   /** Returns the segment whose player drives the playhead. Other player events are stale. */
@@ -141,7 +140,7 @@ export function createPlayback(
   function seekTo(timestampMs: number): void {
     movePlayhead(timestampMs);
     // Playback would skip a stretch without video, and leave the time that was asked for.
-    if (isPlaying.getValue() && hasVideoAt(playheadMs.getValue())) {
+    if (isPlaying.getValue() && hasVideoAt(timeline, playheadMs.getValue())) {
       continueFrom(playheadMs.getValue());
     } else {
       pause();
@@ -199,7 +198,7 @@ export function createPlayback(
       }
     },
     reviewMoment(timestampMs) {
-      if (hasVideoAt(timestampMs)) {
+      if (hasVideoAt(timeline, timestampMs)) {
         playFrom(timestampMs - LEAD_IN_MS);
       } else {
         seekTo(timestampMs);
@@ -213,7 +212,10 @@ export function createPlayback(
     },
     endScrub() {
       syncVideoThrottled.cancel();
-      if (shouldResumeAfterScrub && hasVideoAt(playheadMs.getValue())) {
+      if (
+        shouldResumeAfterScrub &&
+        hasVideoAt(timeline, playheadMs.getValue())
+      ) {
         playFrom(playheadMs.getValue());
       } else {
         syncVideo();

@@ -11,7 +11,7 @@ import { createTrackOverviewBuilder } from '../utils/track-overview.util';
 /** The filters judge a fix by its neighbours, so a range is read with this margin at each end. */
 const FILTER_MARGIN_MS = 30_000;
 
-export type TrackOwner = Pick<Trip, 'id' | 'sensitivity' | 'speedCapKmh'>;
+type TrackOwner = Pick<Trip, 'id' | 'sensitivity' | 'speedCapKmh'>;
 
 export interface TrackService {
   /** Downloads and stores the track first if the trip was recorded on another phone. */

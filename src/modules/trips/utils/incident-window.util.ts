@@ -17,7 +17,7 @@ export function getIncidentWindow(timestampMs: number): TimeRange {
 }
 
 /** An open or damaged segment whose `durationMs` is 0 is assumed to have the full duration. */
-export function getSegmentEndMs(segment: SegmentTiming): number {
+function getSegmentEndMs(segment: SegmentTiming): number {
   return segment.startedAt + (segment.durationMs || SEGMENT_DURATION_MS);
 }
 

@@ -6,7 +6,7 @@ import type {
   TimeRange,
 } from '../interfaces/timeline.interface';
 import type { TripDetail } from '../interfaces/trip.interface';
-import { getSegmentEndMs } from './incident-window.util';
+import { SEGMENT_DURATION_MS } from './incident-window.util';
 
 /** The camera takes up to this long to start or to change files. Review does not call that a gap. */
 export const SEGMENT_JOIN_TOLERANCE_MS = 2_000;
@@ -46,17 +46,29 @@ export function buildTimeline({
 
   const timelineSegments = segments.map((segment, index) => {
     const nextStartMs = segments[index + 1]?.startedAt ?? Infinity;
-    const assumedEndLimitMs =
-      segment.durationMs > 0
-        ? Infinity
-        : Math.max(tripEndMs, segment.startedAt + MIN_RANGE_DURATION_MS);
+    const isDamaged = segment.fileStatus !== 'closed';
+    const storedEndMs =
+      segment.startedAt + (segment.durationMs || MIN_RANGE_DURATION_MS);
+    // A file that a kill cut off has an estimated duration, and may run to the end of the trip.
+    const isDurationUncertain =
+      segment.durationMs === 0 ||
+      (isDamaged &&
+        trip.state === 'interrupted' &&
+        index === segments.length - 1);
+    const latestEndMs = Math.min(
+      segment.startedAt + SEGMENT_DURATION_MS,
+      tripEndMs,
+    );
+    const endMs = isDurationUncertain
+      ? Math.max(storedEndMs, latestEndMs)
+      : storedEndMs;
     return {
       segment,
       ordinal: index + 1,
       startMs: segment.startedAt,
-      endMs: Math.min(getSegmentEndMs(segment), nextStartMs, assumedEndLimitMs),
+      endMs: Math.min(endMs, nextStartMs),
       location: getSegmentLocation(segment),
-      isDamaged: segment.fileStatus !== 'closed',
+      isDamaged,
     };
   });
 
@@ -81,6 +93,11 @@ export function findSegmentAt(
     timestampMs <= candidate.endMs + SEGMENT_JOIN_TOLERANCE_MS
     ? candidate
     : null;
+}
+
+export function hasVideoAt(timeline: Timeline, timestampMs: number): boolean {
+  const segment = findSegmentAt(timeline, timestampMs);
+  return segment !== null && isSegmentAvailable(segment);
 }
 
 /** Returns the segment before or after the one at `timestampMs`, or around the gap there. */

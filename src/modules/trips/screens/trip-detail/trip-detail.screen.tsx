@@ -114,7 +114,7 @@ function FinishedTrip({
             />
           </View>
           <TripStats review={review} />
-          {hasImpact && <TripScoreCard trip={trip} />}
+          {hasImpact && <TripScoreCard trip={trip} hasImpact />}
           {events.length > 0 && (
             <EventList
               detail={detail}

@@ -214,6 +214,19 @@ describe('the evidence summary', () => {
     );
   });
 
+  it('finds a collision in the file that it cut off, beyond its estimated duration', async () => {
+    const { exportEvidence } = await createExportableTrip({
+      trip: { state: 'interrupted', durationS: 100 },
+      segments: [{}, { fileStatus: 'damaged', durationMs: 25_000 }],
+    });
+
+    const { summary } = await exportEvidence({ elapsedS: 100 });
+
+    expect(summary).toContain('0:40 into clip 2');
+    expect(summary).toContain('may end before the moment');
+    expect(summary).not.toContain('the camera was not recording');
+  });
+
   it('states the SHA-256 of every other file beside its name', async () => {
     const { exportEvidence } = await createExportableTrip({
       segments: [INTACT_BACKUP],

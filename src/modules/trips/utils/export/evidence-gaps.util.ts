@@ -12,7 +12,7 @@ import {
   SEGMENT_JOIN_TOLERANCE_MS,
 } from '../timeline.util';
 
-export interface EvidenceGap extends TimeRange {
+interface EvidenceGap extends TimeRange {
   description: string;
 }
 

@@ -101,14 +101,20 @@ function renderTripFact({ formatter, trip }: Evidence): Markup {
 }
 
 function renderVideoFact({ moment, segments }: Evidence): Markup {
-  const segment = segments.find(candidate =>
-    isInRange(moment.timestampMs, candidate),
-  );
+  // The end is inclusive here: a collision that stops the phone is the last instant of its file.
+  const segment = segments
+    .filter(
+      ({ startMs, endMs }) =>
+        startMs <= moment.timestampMs && moment.timestampMs <= endMs,
+    )
+    .pop();
   return segment?.file
     ? renderFact(
         'In the video',
         `${formatElapsedTime((moment.timestampMs - segment.startMs) / 1000)} into clip ${segment.ordinal}`,
-        segment.file.fileName,
+        segment.isDamaged
+          ? `${segment.file.fileName} was cut off and may end before the moment`
+          : segment.file.fileName,
       )
     : renderFact('In the video', 'Not covered', 'See the gaps below');
 }

@@ -4,6 +4,7 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import Toast from 'react-native-toast-message';
 
 import { generateFixes } from '../../../../../../test/factories/fix.factory';
 import {
@@ -14,6 +15,7 @@ import { createRecordedTrip } from '../../../../../../test/support/recorded-trip
 import {
   renderTripDetail,
   SCRUBBER_WIDTH,
+  settleScreen,
 } from '../../../../../../test/support/render-trip-detail';
 import * as viewModel from '../trip-detail.view-model';
 
@@ -38,6 +40,9 @@ function dragScrubber(fractions: number[]) {
   );
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 describe('the playhead', () => {
   it('moves the video, the map marker and the readout when the scrubber is dragged', async () => {
     const { detail } = await renderTripDetail(
@@ -46,7 +51,7 @@ describe('the playhead', () => {
 
     await dragScrubber([0, 0.2, 0.75]);
 
-    expect(await screen.findByText('12:07:30 · 65 km/h')).toBeOnTheScreen();
+    expect(screen.getByText('12:07:30 · 65 km/h')).toBeOnTheScreen();
     expect(getVehiclePosition().lat).toBe(FIXES[450].lat);
     expect(screen.getByTestId('video-player').props.source).toMatchObject({
       path: detail.segments[7].localUri,
@@ -61,8 +66,8 @@ describe('the playhead', () => {
     const mapProps = screen.getByTestId('tile-map').props;
 
     await dragScrubber([0, 0.1, 0.3, 0.5, 0.75]);
-    await screen.findByText('12:07:30 · 65 km/h');
 
+    expect(screen.getByText('12:07:30 · 65 km/h')).toBeOnTheScreen();
     expect(renderCount).toBeGreaterThan(0);
     expect(useViewModel).toHaveBeenCalledTimes(renderCount);
     expect(screen.getByTestId('tile-map').props).toBe(mapProps);
@@ -78,7 +83,7 @@ describe('the playhead', () => {
       await createRecordedTrip({ ...TEN_CLIPS, incidents }),
     );
 
-    expect(await screen.findByText('12:03:20 · 40 km/h')).toBeOnTheScreen();
+    expect(screen.getByText('12:03:20 · 40 km/h')).toBeOnTheScreen();
   });
 
   it('steps 10 s for a screen reader', async () => {
@@ -87,8 +92,9 @@ describe('the playhead', () => {
     fireEvent(screen.getByLabelText('Trip timeline'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
+    await settleScreen();
 
-    expect(await screen.findByText('12:00:10 · 21 km/h')).toBeOnTheScreen();
+    expect(screen.getByText('12:00:10 · 21 km/h')).toBeOnTheScreen();
   });
 
   it('pauses when the app leaves the foreground', async () => {
@@ -120,6 +126,23 @@ describe('what a trip lacks', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  it('warns before sharing evidence that has no video of its moment', async () => {
+    const showToast = jest.spyOn(Toast, 'show');
+    await renderTripDetail(
+      await createRecordedTrip({
+        incidents: [{}],
+        segments: [DELETED_SEGMENT],
+      }),
+    );
+
+    fireEvent.press(screen.getByText('Export evidence'));
+    await settleScreen();
+
+    expect(showToast.mock.calls[0][0].text1).toMatch(
+      /^This evidence has no video/,
+    );
+  });
+
   it('links to the settings while the camera is still denied', async () => {
     const context = await createRecordedTrip({
       trip: { missingVideoReason: 'camera_denied' },
@@ -143,8 +166,9 @@ describe('what a trip lacks', () => {
     await renderTripDetail(context);
 
     fireEvent.press(screen.getByText('Try again'));
+    await settleScreen();
 
-    expect(await screen.findByText('12:00:00 · 20 km/h')).toBeOnTheScreen();
+    expect(screen.getByText('12:00:00 · 20 km/h')).toBeOnTheScreen();
   });
 });
 
@@ -191,9 +215,7 @@ describe('the note', () => {
 
     await renderTripDetail(context);
 
-    expect(
-      await screen.findByText('9 of 500 characters · Saved'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('9 of 500 characters · Saved')).toBeOnTheScreen();
     expect((await context.getDetail()).trip.note).toBe('Roadworks');
   });
 
@@ -220,10 +242,9 @@ describe('the note', () => {
 
     fireEvent.changeText(screen.getByLabelText('Note'), 'Roadworks');
     fireEvent(screen.getByLabelText('Note'), 'blur');
+    await settleScreen();
 
-    expect(
-      await screen.findByText(/^Couldn't save the note/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/^Couldn't save the note/)).toBeOnTheScreen();
     expect(noteDrafts.findDraft(tripId)).toBe('Roadworks');
   });
 });

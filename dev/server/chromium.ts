@@ -10,10 +10,14 @@ export function getChromiumOptions(): LaunchOptions {
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
       .split(path.delimiter)
-      .flatMap(directory => EXECUTABLE_NAMES.map(name => path.join(directory, name)))
+      .flatMap(directory =>
+        EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+      )
       .find(existsSync);
   if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+    throw new Error(
+      'Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.',
+    );
   }
   return {
     executablePath,

@@ -6,17 +6,30 @@ export const SERVER_DIRECTORY = path.join(PROJECT_DIRECTORY, 'server');
 
 /** Returns the interpreter of the server's virtual environment. */
 export function findPython(): string {
-  const options = { cwd: SERVER_DIRECTORY, encoding: 'utf8', stdio: 'pipe' } as const;
+  const options = {
+    cwd: SERVER_DIRECTORY,
+    encoding: 'utf8',
+    stdio: 'pipe',
+  } as const;
   try {
-    const python = execFileSync('poetry', ['env', 'info', '--executable'], options).trim();
+    const python = execFileSync(
+      'poetry',
+      ['env', 'info', '--executable'],
+      options,
+    ).trim();
     execFileSync(python, ['-c', 'import aiosmtpd, celery, gunicorn'], options);
     return python;
   } catch (cause) {
-    throw new Error("The server's packages are missing. Install Poetry, then run: poetry -C server install", { cause });
+    throw new Error(
+      "The server's packages are missing. Install Poetry, then run: poetry -C server install",
+      { cause },
+    );
   }
 }
 
-export function createServerEnvironment(variables: Record<string, string>): NodeJS.ProcessEnv {
+export function createServerEnvironment(
+  variables: Record<string, string>,
+): NodeJS.ProcessEnv {
   return {
     SECRET_KEY: 'clearmile-development-key-not-for-production',
     ...process.env,
@@ -30,5 +43,9 @@ export function createServerEnvironment(variables: Record<string, string>): Node
 
 /** Applies the migrations and creates the test logins. */
 export function prepareDatabase(python: string, env: NodeJS.ProcessEnv): void {
-  execFileSync(python, ['-m', 'prepare_database'], { cwd: SERVER_DIRECTORY, env, stdio: 'pipe' });
+  execFileSync(python, ['-m', 'prepare_database'], {
+    cwd: SERVER_DIRECTORY,
+    env,
+    stdio: 'pipe',
+  });
 }

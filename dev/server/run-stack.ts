@@ -3,7 +3,13 @@ import path from 'node:path';
 import concurrently, { type CloseEvent } from 'concurrently';
 
 import { getLoopbackUrl, type Ports } from './ports';
-import { createServerEnvironment, findPython, prepareDatabase, PROJECT_DIRECTORY, SERVER_DIRECTORY } from './python';
+import {
+  createServerEnvironment,
+  findPython,
+  prepareDatabase,
+  PROJECT_DIRECTORY,
+  SERVER_DIRECTORY,
+} from './python';
 import { isPortOpen, waitForUrl } from './sockets';
 
 const DEFAULT_REDIS_PORT = 6379;
@@ -13,7 +19,10 @@ interface StackOptions {
   /** The address on which the API and the relay listen. */
   host: string;
   /** The server's environment variables. */
-  variables: Record<string, string> & { DATA_DIRECTORY: string; REDIS_URL: string };
+  variables: Record<string, string> & {
+    DATA_DIRECTORY: string;
+    REDIS_URL: string;
+  };
   /** Reloads on each change to the source. Otherwise the preview is built once. */
   shouldWatch: boolean;
   onReady(): Promise<void>;
@@ -22,15 +31,21 @@ interface StackOptions {
 async function assertPortsFree(ports: Ports): Promise<void> {
   for (const [name, port] of Object.entries(ports)) {
     if (await isPortOpen(port)) {
-      throw new Error(`Port ${port} (${name}) is in use. Set CLEARMILE_BASE_PORT to use other ports.`);
+      throw new Error(
+        `Port ${port} (${name}) is in use. Set CLEARMILE_BASE_PORT to use other ports.`,
+      );
     }
   }
 }
 
-async function listCeleryModules(redisUrl: string): Promise<Record<string, string>> {
+async function listCeleryModules(
+  redisUrl: string,
+): Promise<Record<string, string>> {
   const { hostname, port, host } = new URL(redisUrl);
   if (!(await isPortOpen(Number(port || DEFAULT_REDIS_PORT), hostname))) {
-    console.warn(`Redis is not reachable at ${host}: no mail is sent and no background job runs.`);
+    console.warn(
+      `Redis is not reachable at ${host}: no mail is sent and no background job runs.`,
+    );
     return {};
   }
   const celery = 'celery --quiet --app clearmile.worker';
@@ -41,7 +56,13 @@ async function listCeleryModules(redisUrl: string): Promise<Record<string, strin
 }
 
 /** Runs the server's processes and the preview until one fails or a signal stops them. */
-export async function runStack({ ports, host, variables, shouldWatch, onReady }: StackOptions): Promise<void> {
+export async function runStack({
+  ports,
+  host,
+  variables,
+  shouldWatch,
+  onReady,
+}: StackOptions): Promise<void> {
   await assertPortsFree(ports);
   const python = findPython();
   const env = createServerEnvironment({
@@ -68,22 +89,38 @@ export async function runStack({ ports, host, variables, shouldWatch, onReady }:
       })),
       {
         name: 'preview',
-        command: shouldWatch ? `exec vite --logLevel warn --port ${ports.preview}` : `vite build --logLevel error && exec vite preview --logLevel silent --port ${ports.preview}`,
+        command: shouldWatch
+          ? `exec vite --logLevel warn --port ${ports.preview}`
+          : `vite build --logLevel error && exec vite preview --logLevel silent --port ${ports.preview}`,
         cwd: PROJECT_DIRECTORY,
- env: { PREVIEW_API_URL: getLoopbackUrl(ports.api), PREVIEW_RELAY_URL: getLoopbackUrl(ports.relay) },
+        env: {
+          PREVIEW_API_URL: getLoopbackUrl(ports.api),
+          PREVIEW_RELAY_URL: getLoopbackUrl(ports.relay),
+        },
       },
     ],
-    { prefix: 'name', prefixColors: ['auto'], padPrefix: true, killOthersOn: ['failure'] },
+    {
+      prefix: 'name',
+      prefixColors: ['auto'],
+      padPrefix: true,
+      killOthersOn: ['failure'],
+    },
   );
 
   const exit = new AbortController();
   const completion = result.catch(([firstExit]: CloseEvent[]) => {
-    // The exitCode of a process that a signal stopped is the signal's name.
-    if (!firstExit.killed && Number(firstExit.exitCode) > 0) {
-      throw new Error(`${firstExit.command.name} exited with code ${firstExit.exitCode}. Its output is above.`);
+    // A process that a signal stopped reports the signal's name, or 128 plus its number.
+    const exitCode = Number(firstExit.exitCode);
+    if (!firstExit.killed && exitCode > 0 && exitCode < 128) {
+      throw new Error(
+        `${firstExit.command.name} exited with code ${exitCode}. Its output is above.`,
+      );
     }
   });
-  completion.then(() => exit.abort(), error => exit.abort(error));
+  completion.then(
+    () => exit.abort(),
+    error => exit.abort(error),
+  );
   try {
     for (const port of [ports.api, ports.relay, ports.preview]) {
       await waitForUrl(`${getLoopbackUrl(port)}/health`, exit.signal);

@@ -6,7 +6,10 @@ const CONNECT_TIMEOUT_MS = 2000;
 const STARTUP_TIMEOUT_MS = 180_000;
 const POLL_INTERVAL_MS = 150;
 
-export async function isPortOpen(port: number, host = '127.0.0.1'): Promise<boolean> {
+export async function isPortOpen(
+  port: number,
+  host = '127.0.0.1',
+): Promise<boolean> {
   const socket = connect({ port, host, timeout: CONNECT_TIMEOUT_MS });
   socket.on('timeout', () => socket.destroy(new Error('Connection timed out')));
   try {
@@ -28,7 +31,10 @@ export async function findFreePort(): Promise<number> {
 }
 
 /** Polls `url` until it answers with a 2xx status. */
-export async function waitForUrl(url: string, signal: AbortSignal): Promise<void> {
+export async function waitForUrl(
+  url: string,
+  signal: AbortSignal,
+): Promise<void> {
   const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await fetch(url).catch(() => null))?.ok) {
     if (Date.now() > deadlineMs) {

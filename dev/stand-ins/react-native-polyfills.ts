@@ -1,6 +1,4 @@
-import { Appearance, BackHandler, TextInput } from 'react-native';
-
-import { createObservable } from '../../src/core/state/observable';
+import { BackHandler, TextInput } from 'react-native';
 
 type BackListener = () => boolean | null | undefined;
 
@@ -11,25 +9,8 @@ function pressBackButton(): void {
   [...backListeners].reverse().some(listener => listener());
 }
 
-/**
- * react-native-web gives each useColorScheme its own DOM listener and replaces it on every render,
- * so a component misses a change when an earlier listener makes it render.
- */
-function shareAppearanceListener(): void {
-  const appearance = createObservable({
-    colorScheme: Appearance.getColorScheme(),
-  });
-  Appearance.addChangeListener(appearance.setValue);
-  Object.assign(Appearance, {
-    addChangeListener: (listener: () => void) => ({
-      remove: appearance.subscribe(listener),
-    }),
-  });
-}
-
 /** Adds the parts of React Native that the app uses and react-native-web lacks. */
 export function installReactNativePolyfills(): void {
-  shareAppearanceListener();
   Object.assign(TextInput.State, {
     currentlyFocusedInput: TextInput.State.currentlyFocusedField,
   });

@@ -12,6 +12,12 @@ export async function saveScreenshots(
   pathPrefix: string,
 ): Promise<void> {
   const initialViewport = page.viewportSize()!;
+  // In react-native-web, a component that is still mounting misses a change of colour scheme.
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.evaluate(
+    () =>
+      new Promise(resolve => requestIdleCallback(resolve, { timeout: 2000 })),
+  );
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {

@@ -42,6 +42,7 @@ def list_revisions(owner_id: UUID, cursor: int, limit: int) -> Sequence[int]:
 def get_change_page(owner_id: UUID, cursor: int, page_size: int) -> ChangePage:
     """Return about `page_size` records: those that share a revision are never split up."""
     # The sqlite3 driver opens no transaction for reads, and these queries need one snapshot.
+    db.session.commit()
     db.session.connection().exec_driver_sql("BEGIN")
     revisions = list_revisions(owner_id, cursor, page_size + 1)
     page = ChangePage(

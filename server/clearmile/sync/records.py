@@ -58,14 +58,14 @@ def apply_upload(record: OwnedRecord, upload: Upload) -> None:
         if edited_fields is None or convert_to_camel_case(name) in edited_fields:
             setattr(record, name, upload[name])
     if state.transient:
-        check_required_columns(record)
+        check_required_columns(type(record), state.dict)
 
 
-def check_required_columns(record: OwnedRecord) -> None:
+def check_required_columns(model: type[OwnedRecord], values: Upload) -> None:
     field_errors = {
         convert_to_camel_case(name): ["Required for a new record."]
-        for name, column in inspect(record).mapper.columns.items()
-        if getattr(record, name) is None and not column.nullable and column.default is None
+        for name, column in inspect(model).columns.items()
+        if values.get(name) is None and not column.nullable and column.default is None
     }
     if field_errors:
         raise ApiError(422, "incomplete_record", "Some of the details are missing.", field_errors)

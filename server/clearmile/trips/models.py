@@ -84,7 +84,7 @@ class Track(OwnedRecord):
         ),
     )
 
-    # The JSON of TrackPointsSchema, compressed with zlib.
+    # In the format of track_points.compress_points.
     compressed_points: Mapped[bytes]
 
 

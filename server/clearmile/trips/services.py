@@ -16,6 +16,7 @@ from clearmile.sync.records import (
     Upload,
     apply_upload,
     begin_revision,
+    check_required_columns,
     delete_record,
     find_or_build_record,
     reissue_tombstone,
@@ -88,19 +89,21 @@ def discard_deleted_backups(trip: Trip) -> None:
 
 
 def save_child_records(trip: Trip, model: type[TripChildRecord], uploads: list[Upload]) -> None:
+    uploads_by_id = {upload["id"]: upload for upload in uploads}
     stored_records = db.session.scalars(
-        select(model).where(
-            model.owner_id == trip.owner_id, model.id.in_([upload["id"] for upload in uploads])
-        )
-    )
-    records_by_id = {record.id: record for record in stored_records}
-    for upload in uploads:
-        record = records_by_id.get(upload["id"]) or model(owner_id=trip.owner_id, trip_id=trip.id)
+        select(model).where(model.owner_id == trip.owner_id, model.id.in_(uploads_by_id))
+    ).all()
+    for record in stored_records:
         if record.trip_id != trip.id:
             raise ApiError(409, "id_conflict", "Part of this trip belongs to another trip.")
-        apply_upload(record, upload)
-        records_by_id[record.id] = record
-        db.session.add(record)
+        apply_upload(record, uploads_by_id.pop(record.id))
+
+    keys = {"owner_id": trip.owner_id, "trip_id": trip.id}
+    new_rows = [upload | keys for upload in uploads_by_id.values()]
+    for row in new_rows:
+        check_required_columns(model, row)
+    if new_rows:
+        db.session.execute(insert(model), new_rows, execution_options={"render_nulls": True})
 
 
 def remove_trip(owner_id: UUID, trip_id: UUID) -> None:

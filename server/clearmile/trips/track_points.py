@@ -1,7 +1,7 @@
 """Track points as parallel arrays: their schema and their stored form."""
 
-import json
 import math
+import struct
 import zlib
 from typing import Any
 
@@ -13,6 +13,8 @@ from clearmile.schemas import MAX_TIMESTAMP_MS, BaseSchema
 from clearmile.sync.fields import MAX_SAFE_INTEGER
 
 MAX_POINT_COUNT = 200_000
+# The order is part of the stored format.
+STORED_COLUMNS = ("timestamp_deltas_ms", "lat", "lng", "speed_kmh", "accuracy_m", "heading")
 
 TrackPoints = dict[str, list[float | None]]
 
@@ -27,7 +29,7 @@ class NumberArray(fields.List[Any]):
         item_field = item_class(allow_none=allow_null, validate=Range(-limit, limit))
         super().__init__(item_field, required=True, validate=Length(max=MAX_POINT_COUNT), **kwargs)
         self.limit = limit
-        self.number_types = {int} if is_integer else {int, float}
+        self.is_integer = is_integer
 
     def _deserialize(self, value: Any, *_args: Any, **_kwargs: Any) -> list[Any]:
         if not isinstance(value, list):
@@ -36,7 +38,7 @@ class NumberArray(fields.List[Any]):
             message = f"This trip is over the limit of {MAX_POINT_COUNT:,} GPS points."
             raise ApiError(413, "too_many_points", message)
         numbers = [item for item in value if item is not None] if self.inner.allow_none else value
-        if not set(map(type, numbers)) <= self.number_types:
+        if not set(map(type, numbers)) <= ({int} if self.is_integer else {int, float}):
             raise self.inner.make_error("invalid")
         # NaN can hide from max(), but it propagates through sum().
         if not max(map(abs, numbers), default=0) <= self.limit or math.isnan(sum(numbers)):
@@ -44,7 +46,7 @@ class NumberArray(fields.List[Any]):
         return value
 
     def _serialize(self, value: Any, *_args: Any, **_kwargs: Any) -> Any:
-        return value
+        return list(map(int, value)) if self.is_integer else value
 
 
 class TrackPointsSchema(BaseSchema):
@@ -68,13 +70,24 @@ class TrackPointsSchema(BaseSchema):
 
 
 def compress_points(points: TrackPoints) -> bytes:
-    return zlib.compress(json.dumps(points, separators=(",", ":")).encode(), zlib.Z_BEST_SPEED)
+    """Pack the arrays of STORED_COLUMNS as little-endian doubles, with NaN for null."""
+    values = [
+        math.nan if value is None else value for name in STORED_COLUMNS for value in points[name]
+    ]
+    return zlib.compress(struct.pack(f"<{len(values)}d", *values), zlib.Z_BEST_SPEED)
 
 
 def decompress_points(compressed_points: bytes) -> TrackPoints:
-    points: TrackPoints = json.loads(zlib.decompress(compressed_points))
-    return points
+    values = [
+        None if math.isnan(value) else value
+        for (value,) in struct.iter_unpack("<d", zlib.decompress(compressed_points))
+    ]
+    point_count = len(values) // len(STORED_COLUMNS)
+    return {
+        name: values[index * point_count : (index + 1) * point_count]
+        for index, name in enumerate(STORED_COLUMNS)
+    }
 
 
 def build_empty_points() -> TrackPoints:
-    return {name: [] for name in TrackPointsSchema().fields}
+    return {name: [] for name in STORED_COLUMNS}

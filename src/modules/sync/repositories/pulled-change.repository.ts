@@ -221,13 +221,11 @@ export function createPulledChangeRepository(
         ...buildDeletion(page, 'savedLocation'),
         ...buildDeletion(page, 'vehicle', not(hasTrips)),
         ...buildVehicleRestoration(page),
-        database
-          .update(syncState)
-          .set({
-            isApplyingPull: false,
-            isPullIncomplete: true,
-            pullCursor: page.cursor,
-          }),
+        database.update(syncState).set({
+          isApplyingPull: false,
+          isPullIncomplete: true,
+          pullCursor: page.cursor,
+        }),
       ]),
 
     async markPullComplete() {

@@ -72,13 +72,7 @@ export function createSegmentUploader({
           startByte,
           endByte: Math.min(startByte + RANGE_SIZE_BYTES, sizeBytes),
         },
-        {
-          ...target,
-          headers: {
-            ...target.headers,
-            'Content-Type': 'application/octet-stream',
-          },
-        },
+        target,
       );
       if (response.status !== 200) {
         // A proxy's error page is not JSON.

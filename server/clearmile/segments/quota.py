@@ -1,7 +1,7 @@
 """The account's video quota, enforced with the phone's eviction rule."""
 
 from flask import current_app
-from sqlalchemy import and_, select, update
+from sqlalchemy import literal, select, union_all, update
 
 from clearmile.database import db
 from clearmile.errors import ApiError
@@ -31,12 +31,12 @@ def discard_backup(segment: VideoSegment) -> None:
 def reserve_quota(segment: VideoSegment, size_bytes: int, revision: int) -> None:
     """Evict backups until `size_bytes` more fit in the quota, or raise without evicting any."""
     quota_bytes = current_app.config["ACCOUNT_QUOTA_BYTES"]
-    backups = db.session.scalars(select(SegmentBackup).filter_by(owner_id=segment.owner_id)).all()
-    excess_bytes = sum(backup.size_bytes for backup in backups) + size_bytes - quota_bytes
+    sizes = select(SegmentBackup.id, SegmentBackup.size_bytes).filter_by(owner_id=segment.owner_id)
+    sizes_by_id = {row.id: row.size_bytes for row in db.session.execute(sizes)}
+    excess_bytes = sum(sizes_by_id.values()) + size_bytes - quota_bytes
     if excess_bytes <= 0:
         return
 
-    sizes_by_id = {backup.id: backup.size_bytes for backup in backups}
     evicted_segments = []
     for candidate in list_eviction_candidates(segment):
         if excess_bytes > 0:
@@ -61,14 +61,17 @@ def list_eviction_candidates(incoming_segment: VideoSegment) -> list[VideoSegmen
     phone still has would evict each other forever.
     """
     owner_id = incoming_segment.owner_id
-    backed_up_ids = select(SegmentBackup.id).filter_by(owner_id=owner_id)
+    segment_ids = union_all(
+        select(SegmentBackup.id).filter_by(owner_id=owner_id), select(literal(incoming_segment.id))
+    )
+    is_trip_protected = (
+        select(Trip.protected)
+        .filter_by(owner_id=owner_id, id=VideoSegment.trip_id)
+        .scalar_subquery()
+    )
     rows = db.session.execute(
-        select(VideoSegment, VideoSegment.protected | Trip.protected)
-        .join(Trip, and_(Trip.owner_id == owner_id, Trip.id == VideoSegment.trip_id))
-        .where(
-            VideoSegment.owner_id == owner_id,
-            VideoSegment.id.in_(backed_up_ids) | (VideoSegment.id == incoming_segment.id),
-        )
+        select(VideoSegment, VideoSegment.protected | is_trip_protected)
+        .where(VideoSegment.owner_id == owner_id, VideoSegment.id.in_(segment_ids))
         .order_by(VideoSegment.started_at, VideoSegment.id)
     ).all()
     candidates = [

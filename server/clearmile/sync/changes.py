@@ -59,11 +59,19 @@ def get_change_page(owner_id: UUID, cursor: int, page_size: int) -> ChangePage:
     scalars = db.session.scalars
     vehicles = scalars(select(Vehicle).filter_by(owner_id=owner_id, is_deleted=False)).all()
     vehicle_ids = {vehicle.id for vehicle in vehicles}
-    entries = scalars(select(OdometerEntry).where(is_in_page(OdometerEntry)))
+    entries = scalars(select(OdometerEntry).where(is_in_page(OdometerEntry))).all()
     page.odometer_entries = [entry for entry in entries if entry.vehicle_id in vehicle_ids]
     page.trips = scalars(select_trips(owner_id).where(is_in_page(Trip))).all()
     page.saved_locations = scalars(select(SavedLocation).where(is_in_page(SavedLocation))).all()
-    page.tombstones = scalars(select(Tombstone).where(is_in_page(Tombstone))).all()
+    page.tombstones = [
+        *scalars(select(Tombstone).where(is_in_page(Tombstone))),
+        # A stale phone can move an entry into a deleted vehicle, out of one that others still have.
+        *(
+            Tombstone(entity="odometerEntry", id=entry.id)
+            for entry in entries
+            if entry.vehicle_id not in vehicle_ids
+        ),
+    ]
 
     # A vehicle edited after its trips belongs to a later page, but the phone needs it first.
     referenced_ids = {trip.vehicle_id for trip in page.trips}

@@ -39,8 +39,14 @@ class NonNegativeInteger(fields.Integer):
 class BoundedList(fields.List[Any]):
     """A list that is refused for its length before any item is deserialized."""
 
-    def __init__(self, item_field: fields.Field[Any], max_length: int, **kwargs: Any) -> None:
-        super().__init__(item_field, validate=Length(max=max_length), **kwargs)
+    def __init__(
+        self,
+        item_field: fields.Field[Any],
+        max_length: int,
+        min_length: int | None = None,
+        **kwargs: Any,
+    ) -> None:
+        super().__init__(item_field, validate=Length(min_length, max_length), **kwargs)
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
         if isinstance(value, list):

@@ -91,7 +91,7 @@ class TripValuesSchema(IdentifiedSchema):
         "camera_denied", "camera_failed", "low_disk", required=True, allow_none=True
     )
     thumbnail_route = BoundedList(
-        fields.List(Longitude(), validate=Length(equal=2)),
+        BoundedList(Longitude(), min_length=2, max_length=2),
         MAX_THUMBNAIL_VERTEX_COUNT,
         required=True,
         metadata={"description": "The simplified route as `[lat, lng]` pairs."},

@@ -17,9 +17,9 @@ test(
     const account = await phone.launchSignedIn({
       permissions: { camera: 'blocked' },
     });
-    await phone.openTab('Settings');
-    await expect(page.getByText(/all trips synced/i).first()).toBeVisible();
-    await phone.openTab('Home');
+    await expect
+      .poll(() => phone.controls.executeSql('select * from pending_changes'))
+      .toEqual([]);
     await phone.controls.updateSettings({ connectionType: 'offline' });
 
     await phone.recordTrip({ durationS: 70 });

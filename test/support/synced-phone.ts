@@ -7,16 +7,16 @@ import {
 } from '../../src/bootstrap/module-services';
 import { createHttpClient } from '../../src/core/api/api-client';
 import type { ApiSchemas } from '../../src/core/api/api-schemas';
-import {
-  type AuthRepository,
-  createAuthRepository,
-} from '../../src/modules/auth/repositories/auth.repository';
 import { executeBatch } from '../../src/core/database/database';
 import * as schema from '../../src/core/database/schema';
 import {
   type AuthServices,
   createAuthServices,
 } from '../../src/modules/auth/auth.services';
+import {
+  type AuthRepository,
+  createAuthRepository,
+} from '../../src/modules/auth/repositories/auth.repository';
 import { calculateScore } from '../../src/modules/scoring';
 import { createId } from '../../src/shared/utils/id.util';
 import { buildEvent } from '../factories/event.factory';

@@ -1,6 +1,6 @@
 import type { AccountDependencies } from '../../core/account-dependencies';
-import type { Unsubscribe } from '../../core/interfaces/subscription.interface';
 import type { ReadonlyObservable } from '../../core/state/observable';
+import type { AuthServices } from '../auth/auth.services';
 import type { LocationServices } from '../locations/locations.services';
 import type { PreferenceServices } from '../preferences/preferences.services';
 import type { StorageServices } from '../storage/storage.services';
@@ -14,6 +14,7 @@ import { createPulledChangeRepository } from './repositories/pulled-change.repos
 import { createSyncApi } from './repositories/sync-api.repository';
 import { createBackupService } from './services/backup.service';
 import { createDerivedDataService } from './services/derived-data.service';
+import { createEntitySender } from './services/entity-sender.service';
 import { createPullService } from './services/pull.service';
 import { createPushService } from './services/push.service';
 import { createRecordSyncService } from './services/record-sync.service';
@@ -38,6 +39,7 @@ export interface SyncServices {
 interface SyncDependencies extends AccountDependencies {
   locations: LocationServices;
   preferences: PreferenceServices;
+  session: Pick<AuthServices['session'], 'state'>;
   storage: StorageServices;
   store: SyncQueueStore;
   trips: TripServices;
@@ -48,7 +50,7 @@ interface SyncDependencies extends AccountDependencies {
 export async function createSyncServices(
   base: SyncDependencies,
 ): Promise<SyncServices> {
-  const { adapters, api, database, sqlDriver, store } = base;
+  const { adapters, api, database, session, sqlDriver, store } = base;
   await installChangeTracking(sqlDriver);
 
   const abortController = new AbortController();
@@ -64,14 +66,25 @@ export async function createSyncServices(
   const backup = createBackupService({
     ...dependencies,
     uploadSegment: createSegmentUploader(dependencies),
+    onBackedUp: () => recordSync.syncNow(),
   });
   const recordSync = createRecordSyncService({
     ...dependencies,
     pull: createPullService(dependencies),
-    push: createPushService(dependencies),
+    push: createPushService({
+      ...dependencies,
+      sendEntity: createEntitySender(dependencies),
+    }),
     onSynced: backup.backUpSegments,
   });
-  let subscriptions: Unsubscribe[] = [];
+  const subscriptions = [
+    // The API client outlives the account, so no request may be sent with the next sign-in's token.
+    session.state.subscribe(({ status }) => {
+      if (status === 'signedOut') {
+        abortController.abort();
+      }
+    }),
+  ];
 
   return {
     isSyncing: recordSync.isSyncing,
@@ -83,7 +96,9 @@ export async function createSyncServices(
       dependencies.backups
         .resetUploadingSegments()
         .catch(adapters.crashReporter.reportError);
-      subscriptions = subscribeToSyncEvents({ ...base, backup, recordSync });
+      subscriptions.push(
+        ...subscribeToSyncEvents({ ...base, backup, recordSync }),
+      );
       recordSync.syncNow();
     },
 

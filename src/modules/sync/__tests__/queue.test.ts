@@ -1,19 +1,20 @@
 /** @jest-environment node */
 import { waitFor } from '@testing-library/react-native';
 
+import { TEST_START_MS } from '../../../../test/factories/defaults';
 import { generateFixes } from '../../../../test/factories/fix.factory';
+import { buildIncident } from '../../../../test/factories/incident.factory';
 import { insertVehicle } from '../../../../test/factories/vehicle.factory';
 import { playFixes } from '../../../../test/support/play-fixes';
 import {
   PHONE_PASSWORD,
-  readSyncedData,
   setUpSyncTestContext,
   storeTrip,
   type SyncedPhone,
   syncPhones,
 } from '../../../../test/support/synced-phone';
 import type { ApiSchemas } from '../../../core/api/api-schemas';
-import { pendingChanges } from '../../../core/database/schema';
+import { incidents, pendingChanges } from '../../../core/database/schema';
 
 const TRIP_UPLOAD = 'POST /sync/trips';
 const PULL = 'GET /sync/changes';
@@ -100,6 +101,19 @@ it.each([TRIP_UPLOAD, PULL])(
     ]);
   },
 );
+
+it('syncs an impact whose sensor timestamp has a fraction', async () => {
+  const { id: tripId } = await storeTrip(phone);
+  await phone.database
+    .insert(incidents)
+    .values(buildIncident({ tripId, timestampMs: TEST_START_MS + 0.25 }));
+
+  await phone.sync.syncNow();
+
+  expect(await listServerTrips()).toMatchObject([
+    { incidents: [{ timestampMs: TEST_START_MS }] },
+  ]);
+});
 
 describe('failures', () => {
   it.each([408, 429, 500, 503])(

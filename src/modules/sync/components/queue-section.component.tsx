@@ -12,7 +12,8 @@ import type { QueueItem } from '../interfaces/sync.interface';
 interface QueueSectionProps {
   title: string;
   items: QueueItem[];
-  onOpenTrip(tripId: string): void;
+  /** Returns the handler that opens the item's screen, if it has one. */
+  getOpenHandler(item: QueueItem): (() => void) | undefined;
   renderAction?(item: QueueItem): ReactNode;
 }
 
@@ -30,7 +31,7 @@ const MAX_ROW_COUNT = 50;
 export function QueueSection({
   title,
   items,
-  onOpenTrip,
+  getOpenHandler,
   renderAction,
 }: QueueSectionProps): ReactElement | null {
   if (items.length === 0) {
@@ -40,7 +41,8 @@ export function QueueSection({
     <Section title={title}>
       <ListCard>
         {items.slice(0, MAX_ROW_COUNT).map(item => {
-          const { key, kind, detail, reason, tripId } = item;
+          const { key, kind, detail, reason } = item;
+          const openItem = getOpenHandler(item);
           return (
             <ListRow
               key={key}
@@ -48,7 +50,8 @@ export function QueueSection({
               tone={item.isRejected ? 'danger' : 'primary'}
               title={item.title}
               subtitle={reason ? `${detail}\n${reason}` : detail}
-              onPress={tripId ? () => onOpenTrip(tripId) : undefined}
+              onPress={openItem}
+              hasChevron={openItem && !renderAction}
               action={renderAction?.(item)}
             />
           );

@@ -1,5 +1,2 @@
-/** The queue key of the synced preferences, whose dirty markers are in the store. */
-export const SETTINGS_KEY = 'settings';
-
 /** A run ends after this many requests have found the server unreachable or overloaded. */
 export const MAX_OUTAGE_ERROR_COUNT = 3;

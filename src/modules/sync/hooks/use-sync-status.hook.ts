@@ -32,9 +32,9 @@ export function useSyncStatus(): SyncStatusQuery {
   const { backoff, failuresByKey, lastSyncedAtMs } = useSelector(
     (state: { syncQueue: SyncQueueState }) => state.syncQueue,
   );
-  const hasPendingSettings = useSelector(
+  const pendingSettings = useSelector(
     (state: { preferences: PreferencesState }) =>
-      Object.keys(state.preferences.pendingChanges).length > 0,
+      state.preferences.pendingChanges,
   );
   const {
     data: entities,
@@ -50,7 +50,7 @@ export function useSyncStatus(): SyncStatusQuery {
   }
 
   const [failedItems, waitingItems] = partition(
-    buildQueueItems({ entities, hasPendingSettings, failuresByKey, today }),
+    buildQueueItems({ entities, pendingSettings, failuresByKey, today }),
     item => item.isRejected,
   );
   const data = {

@@ -21,11 +21,18 @@ export interface PendingEntity extends EntityReference {
   vehicleId: string | null;
 }
 
-/** A pending entity with what identifies it to the driver. Both are null after a deletion. */
+/** A pending entity with the name or trip that the driver knows it by. A deleted one has neither. */
 export interface NamedPendingEntity extends EntityReference {
+  lastSequence: number;
   /** The name of the saved location, the vehicle or the odometer entry's vehicle. */
   name: string | null;
   trip: Trip | null;
+}
+
+export interface QueueIdentity {
+  key: string;
+  /** Changes with each edit, so that a rejected item is sent again once it has been corrected. */
+  version: string;
 }
 
 export interface PushFailure {
@@ -53,8 +60,8 @@ export interface QueueItem {
   kind: SyncEntity | 'settings';
   title: string;
   detail: string;
-  /** Set for a trip that still exists. */
-  tripId: string | null;
+  /** Null for the settings and for a deleted entity. */
+  entityId: string | null;
   /** Whether the server refused the item, so that it waits for Retry or for another edit. */
   isRejected: boolean;
   reason: string | null;

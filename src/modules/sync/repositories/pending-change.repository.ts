@@ -1,4 +1,4 @@
-import { and, eq, lte, max, type SQL, sql } from 'drizzle-orm';
+import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '../../../core/database/database';
 import {
@@ -27,6 +27,7 @@ export interface PendingChangeRepository {
 }
 
 const { entity, entityId, recordId, operation, sequence } = pendingChanges;
+const lastSequence = sql<number>`max(${sequence})`;
 
 function matchEntity(reference: EntityReference): SQL | undefined {
   return and(eq(entity, reference.entity), eq(entityId, reference.entityId));
@@ -51,7 +52,7 @@ export function createPendingChangeRepository(
         .select({
           entity,
           entityId,
-          lastSequence: sql<number>`max(${sequence})`,
+          lastSequence,
           isNew: hasEntityOperation('create'),
           isDeleted: hasEntityOperation('delete'),
           vehicleId: sql<
@@ -62,13 +63,14 @@ export function createPendingChangeRepository(
         .leftJoin(trips, joinEntity('trip'))
         .leftJoin(odometerEntries, joinEntity('odometerEntry'))
         .groupBy(entity, entityId)
-        .orderBy(max(sequence)),
+        .orderBy(lastSequence),
 
     listNamedEntities: async () =>
       database
         .select({
           entity,
           entityId,
+          lastSequence,
           name: sql<
             string | null
           >`coalesce(${savedLocations.name}, ${vehicles.name})`,
@@ -86,7 +88,7 @@ export function createPendingChangeRepository(
           ),
         )
         .groupBy(entity, entityId)
-        .orderBy(max(sequence)),
+        .orderBy(lastSequence),
 
     listMarkers: async reference =>
       database.select().from(pendingChanges).where(matchEntity(reference)),

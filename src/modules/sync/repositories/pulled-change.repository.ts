@@ -1,16 +1,4 @@
-import {
-  and,
-  eq,
-  exists,
-  getTableColumns,
-  getTableName,
-  inArray,
-  not,
-  or,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
+import { and, eq, exists, inArray, not, or, type SQL, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit/array';
 
 import type { ApiSchemas } from '../../../core/api/api-schemas';
@@ -37,6 +25,10 @@ import {
 import type { ChangePage } from '../interfaces/sync.interface';
 import type { SyncedTable } from '../interfaces/synced-table.interface';
 import { listDeletedIds } from '../utils/change-page.util';
+import {
+  buildMergeAssignments,
+  buildPendingFieldCondition,
+} from '../utils/merge-sql.util';
 
 export interface PulledChangeRepository {
   getSyncState(): Promise<SyncState>;
@@ -68,41 +60,18 @@ export function createPulledChangeRepository(
       .where(eq(trips.vehicleId, vehicles.id)),
   );
 
-  // Evaluated inside the transaction, so it also covers an edit made while the page was in flight.
-  function hasPendingField({ table, entity }: SyncedTable, field: string): SQL {
-    return exists(
-      database
-        .select({ field: pendingChanges.field })
-        .from(pendingChanges)
-        .where(
-          and(
-            eq(pendingChanges.recordId, table.id),
-            eq(pendingChanges.field, field),
-            eq(pendingChanges.entity, entity),
-          ),
-        ),
-    );
-  }
-
   function buildUpserts(
     syncedTable: SyncedTable,
     rows: object[],
     otherAssignments: Record<string, SQL> = {},
   ): WriteStatement[] {
-    const { table, fields, derivedWhen } = syncedTable;
-    const assignments = { ...otherAssignments };
-    for (const field of fields) {
-      const isDerived = derivedWhen?.[field]?.(getTableName(table)) ?? 'false';
-      assignments[field] = sql`case
-        when ${sql.raw(isDerived)} or ${hasPendingField(syncedTable, field)}
-        then ${getTableColumns(table)[field]}
-        else excluded.${sql.identifier(toSnakeCase(field))} end`;
-    }
+    const { table } = syncedTable;
+    const set = { ...buildMergeAssignments(syncedTable), ...otherAssignments };
     return chunk(rows, ROWS_PER_INSERT).map(values =>
       database
         .insert(table)
         .values(values)
-        .onConflictDoUpdate({ target: table.id, set: assignments }),
+        .onConflictDoUpdate({ target: table.id, set }),
     );
   }
 
@@ -139,7 +108,7 @@ export function createPulledChangeRepository(
       ...buildUpserts(segments, segmentRows, {
         remoteKey: sql`excluded.remote_key`,
         state: sql`case
-          when ${hasPendingField(segments, 'isDeleted')} then ${state}
+          when ${sql.raw(buildPendingFieldCondition(segments, 'isDeleted'))} then ${state}
           when excluded.state = 'uploaded' then 'uploaded'
           when ${state} <> 'uploaded' and excluded.state <> 'deleted' then ${state}
           when ${localUri} is null then 'deleted'

@@ -4,27 +4,37 @@ import {
   eq,
   getTableColumns,
   getTableName,
+  is,
+  type SQL,
   sql,
 } from 'drizzle-orm';
+import { type SQLiteColumn, SQLiteInteger } from 'drizzle-orm/sqlite-core';
 import { groupBy, uniq } from 'es-toolkit/array';
-import { omit, pick } from 'es-toolkit/object';
+import { mapValues, omit, pick } from 'es-toolkit/object';
 
 import type { Database } from '../../../core/database/database';
 import { type ChangeMarker, trackPoints } from '../../../core/database/schema';
 import { isInList } from '../../../core/database/sql-conditions';
-import type { Fix } from '../../../core/interfaces/location.interface';
 import {
   ENTITY_TABLES,
   TRIP_CHILD_TABLES,
 } from '../constants/synced-tables.constant';
 import type { PendingEntity, Upload } from '../interfaces/sync.interface';
 import type { SyncedTable } from '../interfaces/synced-table.interface';
-import { encodeTrackPoints } from '../utils/track-points.util';
+import {
+  encodeTrackPoints,
+  type TrackPointRow,
+} from '../utils/track-points.util';
+
+export type UploadSubject = Pick<
+  PendingEntity,
+  'entity' | 'entityId' | 'isNew'
+>;
 
 /** Reads the current values of what `markers` name. Resolves to null if the entity's row is gone. */
 export async function readUpload(
   database: Database,
-  { entity, entityId, isNew }: PendingEntity,
+  { entity, entityId, isNew }: UploadSubject,
   markers: ChangeMarker[],
 ): Promise<Upload | null> {
   const markersByRecordId = groupBy(markers, marker => marker.recordId);
@@ -32,7 +42,12 @@ export async function readUpload(
   async function readRecords(syncedTable: SyncedTable): Promise<Upload[]> {
     const { table, entityIdColumn, fields, syncedWhen } = syncedTable;
     const rows = await database
-      .select(pick(getTableColumns(table), ['id', ...fields]))
+      .select(
+        mapValues(
+          pick(getTableColumns(table), ['id', ...fields]),
+          selectUploadValue,
+        ),
+      )
       .from(table)
       .where(
         and(
@@ -62,9 +77,14 @@ export async function readUpload(
     }
   }
   if (isNew) {
-    upload.points = encodeTrackPoints(await readFixes(database, entityId));
+    upload.points = encodeTrackPoints(await readTrackRows(database, entityId));
   }
   return upload;
+}
+
+/** SQLite keeps a fraction written to an integer column, such as a sensor's timestamp. The API refuses it. */
+function selectUploadValue(column: SQLiteColumn): SQLiteColumn | SQL {
+  return is(column, SQLiteInteger) ? sql`round(${column})` : column;
 }
 
 function buildRecordUpload(
@@ -93,17 +113,23 @@ function buildRecordUpload(
   return upload;
 }
 
-async function readFixes(database: Database, tripId: string): Promise<Fix[]> {
+/** Returns raw rows: mapping a long trip to objects would block the JavaScript thread. */
+async function readTrackRows(
+  database: Database,
+  tripId: string,
+): Promise<TrackPointRow[]> {
+  const { timestampMs, lat, lng, speedKmh, accuracyM, heading } = trackPoints;
   return database
-    .select(omit(getTableColumns(trackPoints), ['id', 'tripId']))
+    .select({ timestampMs, lat, lng, speedKmh, accuracyM, heading })
     .from(trackPoints)
     .where(
       and(
         eq(trackPoints.tripId, tripId),
         // The server would refuse the whole trip for one impossible coordinate.
-        between(trackPoints.lat, -90, 90),
-        between(trackPoints.lng, -180, 180),
+        between(lat, -90, 90),
+        between(lng, -180, 180),
       ),
     )
-    .orderBy(trackPoints.id);
+    .orderBy(trackPoints.id)
+    .values() as Promise<TrackPointRow[]>;
 }

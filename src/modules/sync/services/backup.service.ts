@@ -25,6 +25,8 @@ interface BackupDependencies {
   signal: AbortSignal;
   storage: Pick<StorageServices, 'backupNotice'>;
   uploadSegment: UploadSegment;
+  /** Called after a run that uploaded anything, for which the server may have evicted backups. */
+  onBackedUp(): void;
 }
 
 const INTERRUPTED_NOTICE =
@@ -37,6 +39,7 @@ export function createBackupService({
   signal,
   storage,
   uploadSegment,
+  onBackedUp,
 }: BackupDependencies): BackupService {
   const runner = createTaskRunner(
     runBackup,
@@ -45,6 +48,7 @@ export function createBackupService({
   );
   const refusalsBySegmentId = new Map<string, ApiError>();
   let failedRunCount = 0;
+  let hasRunUploaded = false;
 
   function canUpload(): boolean {
     const { isBackupEnabled, backupWifiOnly } = preferences.getPreferences();
@@ -64,6 +68,7 @@ export function createBackupService({
     if (signal.aborted) {
       return null;
     }
+    hasRunUploaded ||= result.outcome === 'uploaded';
     await (result.outcome === 'uploaded'
       ? backups.markUploaded(segment.id, result.remoteKey)
       : backups.resetUploadingSegments());
@@ -100,7 +105,11 @@ export function createBackupService({
   }
 
   async function runBackup(): Promise<void> {
+    hasRunUploaded = false;
     const errors = await uploadWaitingSegments();
+    if (hasRunUploaded) {
+      onBackedUp();
+    }
     failedRunCount = errors.some(error => error.isRetryable)
       ? failedRunCount + 1
       : 0;

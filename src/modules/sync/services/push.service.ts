@@ -1,48 +1,50 @@
 import { difference, sortBy } from 'es-toolkit/array';
 
 import { type ApiError, toApiError } from '../../../core/api/api-error';
-import type { Database } from '../../../core/database/database';
 import type { Adapters } from '../../../core/interfaces/adapters.interface';
 import type { PreferenceServices } from '../../preferences/preferences.services';
-import {
-  MAX_OUTAGE_ERROR_COUNT,
-  SETTINGS_KEY,
-} from '../constants/sync.constant';
-import type { PendingEntity, PushFailure } from '../interfaces/sync.interface';
+import { MAX_OUTAGE_ERROR_COUNT } from '../constants/sync.constant';
+import type {
+  PendingEntity,
+  QueueIdentity,
+  SyncQueueState,
+} from '../interfaces/sync.interface';
 import type { PendingChangeRepository } from '../repositories/pending-change.repository';
 import type { SyncApi } from '../repositories/sync-api.repository';
-import { readUpload } from '../repositories/upload.repository';
 import {
   clearFailures,
   recordFailure,
   type SyncQueueStore,
 } from '../store/sync-queue.slice';
+import { getPushStage, mustWaitFor } from '../utils/push-order.util';
 import {
-  getPushStage,
-  getQueueKey,
-  mustWaitFor,
-} from '../utils/push-order.util';
+  identifyEntity,
+  identifySettings,
+  isVersionRejected,
+} from '../utils/queue-identity.util';
 import { isOutageError } from '../utils/retry.util';
-import { classifyError, describeFailure } from '../utils/sync-error.util';
+import {
+  describeFailure,
+  reportUnexpectedError,
+} from '../utils/sync-error.util';
+import type { SendEntity } from './entity-sender.service';
 
 export interface PushService {
-  /** Sends each pending item once. Resolves to whether any has to be retried later. */
+  /** Attempts each pending item once, calling `onRequest` before each attempt. Rejects once `signal` is aborted. */
   pushChanges(onRequest: () => void): Promise<{ isRetryNeeded: boolean }>;
 }
 
 interface PushDependencies {
   adapters: Pick<Adapters, 'crashReporter'>;
-  database: Database;
   pendingChanges: PendingChangeRepository;
   preferences: PreferenceServices;
+  sendEntity: SendEntity;
+  signal: AbortSignal;
   store: SyncQueueStore;
   syncApi: SyncApi;
 }
 
-interface PushItem {
-  key: string;
-  /** Changes with each edit, so that a rejected item is sent again once it has been corrected. */
-  version: string;
+interface PushItem extends QueueIdentity {
   /** Absent for the settings. */
   pending?: PendingEntity;
   send(): Promise<void>;
@@ -50,58 +52,19 @@ interface PushItem {
 
 export function createPushService({
   adapters,
-  database,
+  sendEntity,
   pendingChanges,
   preferences,
+  signal,
   store,
   syncApi,
 }: PushDependencies): PushService {
-  function findFailure(key: string): PushFailure | undefined {
-    return store.getState().syncQueue.failuresByKey[key];
+  function getFailures(): SyncQueueState['failuresByKey'] {
+    return store.getState().syncQueue.failuresByKey;
   }
 
-  function isRejected({ key, version }: PushItem): boolean {
-    return findFailure(key)?.rejectedVersion === version;
-  }
-
-  async function sendEntity(pending: PendingEntity): Promise<void> {
-    const upload = pending.isDeleted
-      ? null
-      : await readUpload(
-          database,
-          pending,
-          await pendingChanges.listMarkers(pending),
-        );
-    await (upload
-      ? syncApi.uploadEntity(pending, upload)
-      : syncApi.deleteEntity(pending));
-    await pendingChanges.clearMarkers(pending);
-  }
-
-  /** A server restored from a backup can lack records that it once confirmed. They are sent whole. */
-  async function sendEntityOrRecreate(pending: PendingEntity): Promise<void> {
-    try {
-      await sendEntity(pending);
-    } catch (error) {
-      if (
-        !['incomplete_record', 'vehicle_not_found'].includes(
-          toApiError(error).code,
-        )
-      ) {
-        throw error;
-      }
-      if (pending.vehicleId !== null) {
-        await sendEntity({
-          entity: 'vehicle',
-          entityId: pending.vehicleId,
-          isNew: true,
-          isDeleted: false,
-          lastSequence: 0,
-          vehicleId: null,
-        });
-      }
-      await sendEntity({ ...pending, isNew: true });
-    }
+  function isRejected(item: PushItem): boolean {
+    return isVersionRejected(item, getFailures());
   }
 
   function listSettingsItems(): PushItem[] {
@@ -110,22 +73,20 @@ export function createPushService({
       await syncApi.updateSettings(changes);
       preferences.confirmPushedPreferences(changes);
     };
-    return Object.keys(changes).length > 0
-      ? [{ key: SETTINGS_KEY, version: JSON.stringify(changes), send }]
-      : [];
+    const identity = identifySettings(changes);
+    return identity ? [{ ...identity, send }] : [];
   }
 
   async function listEntityItems(): Promise<PushItem[]> {
     // Within a stage, items that keep failing go last, so that they cannot starve the others.
     const pendingEntities = sortBy(await pendingChanges.listPendingEntities(), [
       getPushStage,
-      pending => findFailure(getQueueKey(pending))?.attemptCount ?? 0,
+      pending => getFailures()[identifyEntity(pending).key]?.attemptCount ?? 0,
     ]);
     return pendingEntities.map(pending => ({
-      key: getQueueKey(pending),
-      version: String(pending.lastSequence),
+      ...identifyEntity(pending),
       pending,
-      send: () => sendEntityOrRecreate(pending),
+      send: () => sendEntity(pending),
     }));
   }
 
@@ -139,7 +100,11 @@ export function createPushService({
       store.dispatch(clearFailures([key]));
       return null;
     } catch (cause) {
-      const error = classifyError(cause, adapters.crashReporter);
+      if (signal.aborted) {
+        throw cause;
+      }
+      reportUnexpectedError(cause, adapters.crashReporter);
+      const error = toApiError(cause);
       store.dispatch(
         recordFailure({
           key,
@@ -153,7 +118,7 @@ export function createPushService({
 
   /** A pulled tombstone removes an entity's markers and leaves its failure behind. */
   function clearObsoleteFailures(items: PushItem[]): void {
-    const failedKeys = Object.keys(store.getState().syncQueue.failuresByKey);
+    const failedKeys = Object.keys(getFailures());
     store.dispatch(
       clearFailures(
         difference(

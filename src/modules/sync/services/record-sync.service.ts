@@ -9,7 +9,7 @@ import {
   type SyncQueueStore,
 } from '../store/sync-queue.slice';
 import { calculateRetryDelayMs } from '../utils/retry.util';
-import { classifyError } from '../utils/sync-error.util';
+import { reportUnexpectedError } from '../utils/sync-error.util';
 import type { PullService } from './pull.service';
 import type { PushService } from './push.service';
 import { createTaskRunner } from './task-runner.service';
@@ -83,17 +83,22 @@ export function createRecordSyncService({
     if (adapters.network.connectionType.getValue() === 'offline') {
       return;
     }
-    const { isRetryNeeded } = await pushAndPull().catch(error => {
-      classifyError(error, adapters.crashReporter);
-      isPullNeeded = true;
-      return { isRetryNeeded: true };
-    });
-    if (isRetryNeeded) {
-      extendBackoff();
-    } else {
-      store.dispatch(setBackoff(null));
+    try {
+      const { isRetryNeeded } = await pushAndPull();
+      if (isRetryNeeded) {
+        extendBackoff();
+      } else {
+        store.dispatch(setBackoff(null));
+      }
+    } catch (error) {
+      if (!signal.aborted) {
+        reportUnexpectedError(error, adapters.crashReporter);
+        isPullNeeded = true;
+        extendBackoff();
+      }
+    } finally {
+      isSyncing.setValue(false);
     }
-    isSyncing.setValue(false);
   }
 
   return {

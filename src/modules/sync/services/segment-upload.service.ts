@@ -83,6 +83,11 @@ export function createSegmentUploader({
         };
       }
       status = JSON.parse(response.body);
+      if (status.remoteKey === null && status.offsetBytes <= startByte) {
+        throw new Error(
+          `Upload of segment ${id} did not advance past offset ${startByte}`,
+        );
+      }
     }
     return { outcome: 'uploaded', remoteKey: status.remoteKey };
   };

@@ -1,8 +1,5 @@
 import type { SyncEntity } from '../../../core/database/schema';
-import type {
-  EntityReference,
-  PendingEntity,
-} from '../interfaces/sync.interface';
+import type { PendingEntity } from '../interfaces/sync.interface';
 
 const ENTITY_ORDER: SyncEntity[] = [
   'vehicle',
@@ -10,10 +7,6 @@ const ENTITY_ORDER: SyncEntity[] = [
   'odometerEntry',
   'savedLocation',
 ];
-
-export function getQueueKey({ entity, entityId }: EntityReference): string {
-  return `${entity}:${entityId}`;
-}
 
 function isVehicleDeletion({ entity, isDeleted }: PendingEntity): boolean {
   return entity === 'vehicle' && isDeleted;

@@ -1,18 +1,23 @@
 import { formatRelativeDate } from '../../../shared/utils/date-format.util';
 import type { LocalDate } from '../../../shared/utils/local-date.util';
 import { formatClockTime } from '../../../shared/utils/time-format.util';
+import type { SyncedPreferences } from '../../preferences/interfaces/preferences.interface';
 import { formatTripTitle } from '../../trips/utils/trip-title.util';
-import { SETTINGS_KEY } from '../constants/sync.constant';
 import type {
   NamedPendingEntity,
+  QueueIdentity,
   QueueItem,
   SyncQueueState,
 } from '../interfaces/sync.interface';
-import { getQueueKey } from './push-order.util';
+import {
+  identifyEntity,
+  identifySettings,
+  isVersionRejected,
+} from './queue-identity.util';
 
 interface QueueSources {
   entities: NamedPendingEntity[];
-  hasPendingSettings: boolean;
+  pendingSettings: Partial<SyncedPreferences>;
   failuresByKey: SyncQueueState['failuresByKey'];
   today: LocalDate;
 }
@@ -26,34 +31,45 @@ const KIND_LABELS: Record<QueueItem['kind'], string> = {
 };
 
 function describeEntity(
-  { entity, name, trip }: NamedPendingEntity,
+  { entity, entityId, name, trip }: NamedPendingEntity,
   today: LocalDate,
-): Pick<QueueItem, 'title' | 'detail'> {
+): Pick<QueueItem, 'title' | 'detail' | 'entityId'> {
   if (trip) {
     const date = formatRelativeDate(trip.startDate, today);
     const time = formatClockTime(trip.startedAt, trip.utcOffsetMin);
-    return { title: formatTripTitle(trip), detail: `${date}, ${time}` };
+    return {
+      title: formatTripTitle(trip),
+      detail: `${date}, ${time}`,
+      entityId,
+    };
   }
   return name === null
-    ? { title: KIND_LABELS[entity], detail: 'Deleted on this phone' }
-    : { title: name, detail: KIND_LABELS[entity] };
+    ? {
+        title: KIND_LABELS[entity],
+        detail: 'Deleted on this phone',
+        entityId: null,
+      }
+    : { title: name, detail: KIND_LABELS[entity], entityId };
 }
 
 /** Lists what the driver sees as unsynced, most recently changed first. */
 export function buildQueueItems({
   entities,
-  hasPendingSettings,
+  pendingSettings,
   failuresByKey,
   today,
 }: QueueSources): QueueItem[] {
-  function describeProgress(
-    key: string,
+  function describeAttempts(
+    identity: QueueIdentity,
   ): Pick<QueueItem, 'key' | 'isRejected' | 'reason'> {
-    const failure = failuresByKey[key];
+    const failure = failuresByKey[identity.key];
+    const isRejected = isVersionRejected(identity, failuresByKey);
+    // The reason for a rejection is obsolete once the item has been edited.
+    const isReasonCurrent = isRejected || failure?.rejectedVersion === null;
     return {
-      key,
-      isRejected: Boolean(failure?.rejectedVersion),
-      reason: failure?.reason ?? null,
+      key: identity.key,
+      isRejected,
+      reason: failure && isReasonCurrent ? failure.reason : null,
     };
   }
 
@@ -62,28 +78,40 @@ export function buildQueueItems({
       .filter(({ entity }) => entity === 'trip')
       .map(({ entityId }) => entityId),
   );
+  const rejectedIds = new Set(
+    entities
+      .filter(pending =>
+        isVersionRejected(identifyEntity(pending), failuresByKey),
+      )
+      .map(({ entityId }) => entityId),
+  );
+
   const items: QueueItem[] = [];
   for (const pending of entities) {
-    const progress = describeProgress(getQueueKey(pending));
+    const item = {
+      ...describeAttempts(identifyEntity(pending)),
+      ...describeEntity(pending, today),
+      kind: pending.entity,
+    };
+    if (pending.trip && rejectedIds.has(pending.trip.vehicleId)) {
+      item.reason ??= 'Syncs after its vehicle does.';
+    }
     // To the driver, a trip's odometer entry is part of the trip.
     const isPartOfTrip =
       pending.entity === 'odometerEntry' && tripIds.has(pending.entityId);
-    if (!isPartOfTrip || progress.isRejected) {
-      items.push({
-        ...progress,
-        ...describeEntity(pending, today),
-        kind: pending.entity,
-        tripId: pending.trip?.id ?? null,
-      });
+    if (!isPartOfTrip || item.isRejected) {
+      items.push(item);
     }
   }
-  if (hasPendingSettings) {
+
+  const settingsIdentity = identifySettings(pendingSettings);
+  if (settingsIdentity) {
     items.push({
-      ...describeProgress(SETTINGS_KEY),
+      ...describeAttempts(settingsIdentity),
       kind: 'settings',
       title: KIND_LABELS.settings,
       detail: 'Changed on this phone',
-      tripId: null,
+      entityId: null,
     });
   }
   return items.reverse();

@@ -14,7 +14,9 @@ export interface SyncDescription {
 
 /** "2 trips", "1 change", "2 trips and 1 other change" */
 function formatItemCount(items: QueueItem[]): string {
-  const tripCount = items.filter(item => item.tripId !== null).length;
+  const tripCount = items.filter(
+    item => item.kind === 'trip' && item.entityId !== null,
+  ).length;
   const otherCount = items.length - tripCount;
   if (tripCount === 0) {
     return formatCount(otherCount, 'change');

@@ -1,16 +1,14 @@
 import { type ApiError, toApiError } from '../../../core/api/api-error';
 import type { CrashReporter } from '../../../core/interfaces/crash-reporter.interface';
 
-/** Converts `error`, and reports it unless it is an ordinary HTTP or network failure. */
-export function classifyError(
+/** Reports `error` unless it is an ordinary HTTP or network failure. */
+export function reportUnexpectedError(
   error: unknown,
   crashReporter: CrashReporter,
-): ApiError {
-  const apiError = toApiError(error);
-  if (apiError.code === 'unexpected_error') {
+): void {
+  if (toApiError(error).code === 'unexpected_error') {
     crashReporter.reportError(error);
   }
-  return apiError;
 }
 
 /** The fields that a driver can correct, by their API name. */

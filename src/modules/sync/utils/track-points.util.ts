@@ -5,6 +5,15 @@ import type { Fix } from '../../../core/interfaces/location.interface';
 
 type TrackPoints = ApiSchemas['TrackPoints'];
 
+export type TrackPointRow = [
+  timestampMs: number,
+  lat: number,
+  lng: number,
+  speedKmh: number | null,
+  accuracyM: number | null,
+  heading: number | null,
+];
+
 /** About 1 cm. */
 const COORDINATE_DECIMALS = 7;
 
@@ -15,19 +24,27 @@ function roundMeasurement(
   return value === null ? null : round(value, decimals);
 }
 
-/** Keeps the order of `fixes` and their faults. Rounding is far below GPS resolution. */
-export function encodeTrackPoints(fixes: Fix[]): TrackPoints {
-  const timestampsMs = fixes.map(fix => Math.round(fix.timestampMs));
-  return {
-    timestampDeltasMs: timestampsMs.map(
-      (timestampMs, index) => timestampMs - (timestampsMs[index - 1] ?? 0),
-    ),
-    lat: fixes.map(fix => round(fix.lat, COORDINATE_DECIMALS)),
-    lng: fixes.map(fix => round(fix.lng, COORDINATE_DECIMALS)),
-    speedKmh: fixes.map(fix => roundMeasurement(fix.speedKmh, 2)),
-    accuracyM: fixes.map(fix => roundMeasurement(fix.accuracyM, 2)),
-    heading: fixes.map(fix => roundMeasurement(fix.heading, 1)),
+/** Keeps the order of `rows` and their faults. Rounding is far below GPS resolution. */
+export function encodeTrackPoints(rows: TrackPointRow[]): TrackPoints {
+  const points: TrackPoints = {
+    timestampDeltasMs: [],
+    lat: [],
+    lng: [],
+    speedKmh: [],
+    accuracyM: [],
+    heading: [],
   };
+  let previousMs = 0;
+  for (const [timestampMs, lat, lng, speedKmh, accuracyM, heading] of rows) {
+    points.timestampDeltasMs.push(Math.round(timestampMs) - previousMs);
+    points.lat.push(round(lat, COORDINATE_DECIMALS));
+    points.lng.push(round(lng, COORDINATE_DECIMALS));
+    points.speedKmh.push(roundMeasurement(speedKmh, 2));
+    points.accuracyM.push(roundMeasurement(accuracyM, 2));
+    points.heading.push(roundMeasurement(heading, 1));
+    previousMs = Math.round(timestampMs);
+  }
+  return points;
 }
 
 export function decodeTrackPoints(points: TrackPoints): Fix[] {

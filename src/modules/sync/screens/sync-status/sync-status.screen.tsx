@@ -25,7 +25,7 @@ export function SyncStatusScreen(): ReactElement {
     lastSyncLabel,
     backupLabel,
     retryItems,
-    openTrip,
+    getOpenHandler,
     openStorage,
   } = useSyncStatusViewModel();
   return (
@@ -43,7 +43,7 @@ export function SyncStatusScreen(): ReactElement {
             <QueueSection
               title="Couldn't sync"
               items={status.failedItems}
-              onOpenTrip={openTrip}
+              getOpenHandler={getOpenHandler}
               renderAction={item => (
                 <PillButton
                   label="Retry"
@@ -57,7 +57,7 @@ export function SyncStatusScreen(): ReactElement {
             <QueueSection
               title="Waiting"
               items={status.waitingItems}
-              onOpenTrip={openTrip}
+              getOpenHandler={getOpenHandler}
             />
             <Section title="Details">
               <ListCard>

@@ -24,7 +24,7 @@ interface SyncStatusViewModel {
   backupLabel: string;
   /** Syncs everything, including the rejected `items`. */
   retryItems(items: QueueItem[]): void;
-  openTrip(tripId: string): void;
+  getOpenHandler(item: QueueItem): (() => void) | undefined;
   openStorage(): void;
 }
 
@@ -50,6 +50,19 @@ export function useSyncStatusViewModel(): SyncStatusViewModel {
     },
   });
 
+  function getOpenHandler({
+    kind,
+    entityId,
+  }: QueueItem): (() => void) | undefined {
+    if (entityId !== null && kind === 'trip') {
+      return () => navigation.navigate('TripDetail', { tripId: entityId });
+    }
+    if (entityId !== null && kind === 'vehicle') {
+      return () => navigation.navigate('VehicleEdit', { vehicleId: entityId });
+    }
+    return undefined;
+  }
+
   const enabledBackupLabel = backupWifiOnly ? 'Wi-Fi only' : 'On';
   return {
     statusQuery,
@@ -59,7 +72,7 @@ export function useSyncStatusViewModel(): SyncStatusViewModel {
         : `${formatRelativeDate(toLocalDate(lastSyncedAtMs), today)}, ${formatClockTime(lastSyncedAtMs)}`,
     backupLabel: isBackupEnabled ? enabledBackupLabel : 'Off',
     retryItems,
-    openTrip: tripId => navigation.navigate('TripDetail', { tripId }),
+    getOpenHandler,
     openStorage: () => navigation.navigate('Storage'),
   };
 }

@@ -11,14 +11,20 @@ import {
 
 const trip = buildTrip();
 const tripWithEntry: NamedPendingEntity[] = [
-  { entity: 'trip', entityId: trip.id, name: null, trip },
-  { entity: 'odometerEntry', entityId: trip.id, name: 'Van 2', trip: null },
+  { entity: 'trip', entityId: trip.id, lastSequence: 2, name: null, trip },
+  {
+    entity: 'odometerEntry',
+    entityId: trip.id,
+    lastSequence: 2,
+    name: 'Van 2',
+    trip: null,
+  },
 ];
 
-function buildItems(hasPendingSettings = false) {
+function buildItems(pendingSettings = {}) {
   return buildQueueItems({
     entities: tripWithEntry,
-    hasPendingSettings,
+    pendingSettings,
     failuresByKey: {},
     today: trip.startDate,
   });
@@ -45,7 +51,7 @@ it.each<[string | null, Partial<SyncStatus>]>([
   ],
   [
     '1 trip and 1 other change will sync when the server responds',
-    { waitingItems: buildItems(true), isRetryScheduled: true },
+    { waitingItems: buildItems({ units: 'metric' }), isRetryScheduled: true },
   ],
   ["1 trip couldn't sync", { failedItems: buildItems(), isOffline: true }],
   [
@@ -65,3 +71,28 @@ it.each<[string, Partial<SyncStatus>]>([
 ])('gives the summary %p', (expectedSummary, overrides) => {
   expect(summarizeSyncStatus(buildStatus(overrides))).toBe(expectedSummary);
 });
+
+it.each([
+  { rejectedVersion: '2', isRejected: true },
+  { rejectedVersion: '1', isRejected: false },
+])(
+  'shows an item as rejected only until it is edited again (%p)',
+  ({ rejectedVersion, isRejected }) => {
+    const items = buildQueueItems({
+      entities: tripWithEntry,
+      pendingSettings: {},
+      failuresByKey: {
+        [`trip:${trip.id}`]: {
+          attemptCount: 1,
+          reason: 'Refused.',
+          rejectedVersion,
+        },
+      },
+      today: trip.startDate,
+    });
+
+    expect(items).toMatchObject([
+      { isRejected, reason: isRejected ? 'Refused.' : null },
+    ]);
+  },
+);

@@ -84,7 +84,8 @@ function FinishedTrip({
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isFullScreen} style={styles.fill}>
+      {/* If it were flattened, each change of aria-hidden would re-attach the native map. */}
+      <View aria-hidden={isFullScreen} collapsable={false} style={styles.fill}>
         <Screen
           title={viewModel.title}
           subtitle={viewModel.subtitle}

@@ -97,7 +97,7 @@ export async function createSimulatedPhone(
     offsetMs: createStoredObservable(systemStorage, 'clockOffsetMs', 0),
     getReplaySpeed: () =>
       location.isTracking() ? settings.getValue().replaySpeed : 1,
-    waitForWrites: disk.waitForWrites,
+    pendingWrites: disk.pendingWrites,
   });
   const drive = createDrive({ clock, location, motion, settings });
   const camera = createSceneCamera({

@@ -12,7 +12,7 @@ export interface BrowserDisk {
   readEntries<Value>(prefix: string): Promise<[string, Value][]>;
   /** Runs `write` in one transaction, and resolves once it is committed. */
   writeEntries(write: (store: IDBObjectStore) => void): Promise<void>;
-  waitForWrites(): Promise<void>;
+  pendingWrites: ReadonlySet<Promise<void>>;
   eraseDisk(): Promise<void>;
 }
 
@@ -25,6 +25,7 @@ export function openBrowserDisk(phoneId: string): BrowserDisk {
   const pendingWrites = new Set<Promise<void>>();
 
   return {
+    pendingWrites,
     eraseDisk: () => clear(runTransaction),
     readEntries: prefix =>
       runTransaction('readonly', async store => {
@@ -44,11 +45,6 @@ export function openBrowserDisk(phoneId: string): BrowserDisk {
       }).finally(() => pendingWrites.delete(commit));
       pendingWrites.add(commit);
       return commit;
-    },
-    async waitForWrites() {
-      while (pendingWrites.size > 0) {
-        await Promise.allSettled(pendingWrites);
-      }
     },
   };
 }

@@ -52,9 +52,11 @@ export function createSceneCamera(
       return idleWriter;
     }, ENCODING_INTERVAL_MS);
 
-    return async (durationMs, sizeBytes) => {
+    return (durationMs, sizeBytes) => {
       stopInterval();
-      return (await idleWriter).finishVideo(durationMs, sizeBytes);
+      return clock.pauseDuring(
+        idleWriter.then(writer => writer.finishVideo(durationMs, sizeBytes)),
+      );
     };
   };
 

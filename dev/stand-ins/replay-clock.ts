@@ -13,6 +13,8 @@ const MAX_REPLAYED_ELAPSED_MS = 250;
 export interface ReplayClock extends FakeClock {
   /** Simulated time per unit of real time. */
   getSpeed(): number;
+  /** Above 1×, simulated time stops until `work` settles. */
+  pauseDuring<Result>(work: Promise<Result>): Promise<Result>;
 }
 
 interface ReplayClockOptions {
@@ -20,7 +22,7 @@ interface ReplayClockOptions {
   /** Simulated time minus real time. It is persisted, so time never goes backwards across a reload. */
   offsetMs: Observable<number>;
   getReplaySpeed(): number;
-  waitForWrites(): Promise<void>;
+  pendingWrites: ReadonlySet<Promise<void>>;
 }
 
 /** Unlike a nested setTimeout, a message has no minimum delay. */
@@ -40,10 +42,11 @@ export function createReplayClock({
   appLifecycle,
   offsetMs,
   getReplaySpeed,
-  waitForWrites,
+  pendingWrites,
 }: ReplayClockOptions): ReplayClock {
   const runExclusively = createSerialQueue();
   const yieldTask = createTaskYielder();
+  const pendingWork = new Set<Promise<unknown>>();
   let lastStepRealMs = Date.now();
   let isFastForwarding = false;
   const getSpeed = (): number =>
@@ -55,8 +58,9 @@ export function createReplayClock({
     async flushTasks() {
       await yieldTask();
       // At replay speed, a write of a few milliseconds would otherwise last simulated seconds.
-      if (getSpeed() > 1) {
-        await waitForWrites();
+      while (getSpeed() > 1 && pendingWrites.size + pendingWork.size > 0) {
+        await Promise.allSettled([...pendingWrites, ...pendingWork]);
+        await yieldTask();
       }
     },
   });
@@ -93,6 +97,10 @@ export function createReplayClock({
   return {
     ...clock,
     getSpeed,
+    pauseDuring(work) {
+      pendingWork.add(work);
+      return work.finally(() => pendingWork.delete(work));
+    },
     async advanceTime(durationMs) {
       isFastForwarding = true;
       try {

@@ -88,3 +88,16 @@ test('going offline closes sockets and fails requests', async ({
 
   expect(outcomes).toEqual({ isSocketOpen: false, status: 0 });
 });
+
+test('finishing a video file takes no simulated time', async ({ phone }) => {
+  await phone.launchSignedIn();
+  await phone.startRecording();
+
+  await phone.controls.queueManoeuvre('impact');
+  await phone.driveVehicle(12);
+
+  const [[, firstEndMs], [secondStartMs]] = await phone.controls.executeSql(
+    'select started_at, started_at + duration_ms from video_segments order by "index"',
+  );
+  expect(secondStartMs).toBe(firstEndMs);
+});

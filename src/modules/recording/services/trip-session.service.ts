@@ -162,9 +162,10 @@ export function startTripSession(
   }
 
   function handleAppStateChange(isForeground: boolean): void {
-    // Android drops the location listener when it destroys the activity.
+    // Android drops the location listener and the keep-awake flag when it destroys the activity.
     if (isForeground) {
       location.requestRestart();
+      device.setKeepAwake(true);
     }
     superviseTrip();
     deviceMonitor.refreshConditions().then(superviseTrip);

@@ -17,7 +17,7 @@ import {
   type VideoSummary,
 } from './trip-video.util';
 
-export function formatClipCount(count: number): string {
+function formatClipCount(count: number): string {
   return count === 1 ? '1 clip' : `${count} clips`;
 }
 

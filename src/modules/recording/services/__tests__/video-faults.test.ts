@@ -37,6 +37,16 @@ describe('switching apps', () => {
     expect(app.listNotificationTitles()).toEqual(['Video is paused']);
   });
 
+  it('keeps the screen awake again after the activity was recreated', async () => {
+    const { appLifecycle, device } = (await startTestRecording()).adapters;
+    appLifecycle.isForeground.setValue(false);
+    device.isKeptAwake = false;
+
+    appLifecycle.isForeground.setValue(true);
+
+    expect(device.isKeptAwake).toBe(true);
+  });
+
   it('resumes video on return, and leaves a gap that is not a camera failure', async () => {
     const app = await startTestRecording();
     await app.driveFor(10);

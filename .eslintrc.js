@@ -57,7 +57,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import', 'simple-import-sort'],
-  ignorePatterns: ['android', 'ios', 'server', '*.generated.*'],
+  ignorePatterns: ['android', 'ios', '/server', '*.generated.*'],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {
     'import/no-cycle': ['error', { ignoreExternal: true }],

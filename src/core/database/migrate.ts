@@ -1,6 +1,6 @@
 import type { SqlDriver } from '../interfaces/sqlite.interface';
 
-/** Returns a statement that drops each trigger. The sync module creates them at every launch. */
+/** Returns a statement that drops each trigger. The sync module creates them again at launch. */
 export async function buildTriggerDrops(driver: SqlDriver): Promise<string[]> {
   const rows = await driver.executeQuery({
     sql: "select name from sqlite_master where type = 'trigger'",

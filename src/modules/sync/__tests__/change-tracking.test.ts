@@ -117,3 +117,11 @@ it('writes a tombstone for a deleted odometer entry', async () => {
 
   expect(await listMarkers()).toEqual(['odometerEntry delete']);
 });
+
+it('writes nothing at a launch that finds its triggers installed', async () => {
+  const { sqlDriver } = await createTestAccount();
+  await installChangeTracking(sqlDriver);
+  await sqlDriver.executeQuery({ sql: 'PRAGMA query_only = ON', params: [] });
+
+  await expect(installChangeTracking(sqlDriver)).resolves.toBeUndefined();
+});

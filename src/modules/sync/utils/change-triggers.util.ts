@@ -73,7 +73,8 @@ function buildTrigger(
       select '${entity}', ${entityId}, ${row}.id, '${operation}', ${field ? `'${field}'` : 'null'}
       where ${condition};`,
   );
-  return `create trigger track_${tableName}_${event} after ${event} on ${tableName}
+  // Upper case, as sqlite_master stores it.
+  return `CREATE TRIGGER track_${tableName}_${event} after ${event} on ${tableName}
     when not (select is_applying_pull from sync_state)
     begin ${inserts.join('')}
     end`;

@@ -182,6 +182,17 @@ describe('failures', () => {
     expect(await listServerTrips()).toHaveLength(1);
   });
 
+  it('deletes a vehicle while a trip waits for another, rejected one', async () => {
+    const rejectedVehicle = await insertVehicle(phone.database, { year: 2999 });
+    await storeTrip(phone, { vehicleId: rejectedVehicle.id });
+    const { id: deletedId } = await insertVehicle(phone.database);
+    await phone.vehicles.vehicleEditor.removeVehicle(deletedId);
+
+    await phone.sync.syncNow();
+
+    expect(phone.requests).toContain(`DELETE /vehicles/${deletedId}`);
+  });
+
   it('sends an edited trip and its vehicle whole to a server that has lost them', async () => {
     const trip = await storeTrip(phone);
     await phone.database.delete(pendingChanges);

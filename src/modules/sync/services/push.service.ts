@@ -138,10 +138,10 @@ export function createPushService({
 
       for (const item of items) {
         const { pending } = item;
-        const isWaiting =
+        const blocker =
           pending &&
-          unsentEntities.some(unsent => mustWaitFor(pending, unsent));
-        if (!isWaiting && !isRejected(item)) {
+          unsentEntities.find(unsent => mustWaitFor(pending, unsent));
+        if (!blocker && !isRejected(item)) {
           onRequest();
           const error = await attemptItem(item);
           if (!error) {
@@ -153,7 +153,10 @@ export function createPushService({
           break;
         }
         if (pending) {
-          unsentEntities.push({ ...pending, isRejected: isRejected(item) });
+          unsentEntities.push({
+            ...pending,
+            isRejected: blocker?.isRejected || isRejected(item),
+          });
         }
       }
       return { isRetryNeeded: errors.some(error => error.isRetryable) };

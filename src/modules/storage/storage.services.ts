@@ -24,13 +24,13 @@ interface StorageDependencies extends Pick<
 }
 
 export function createStorageServices({
-  adapters: { fileSystem },
+  adapters,
   database,
   preferences,
 }: StorageDependencies): StorageServices {
   const videos = createVideoRepository(database);
   return {
-    ...createVideoDeletion({ videos, fileSystem, preferences }),
+    ...createVideoDeletion({ adapters, videos, preferences }),
     videos,
     backupNotice: createObservable<string | null>(null),
   };

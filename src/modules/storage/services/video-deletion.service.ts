@@ -1,4 +1,4 @@
-import type { FileSystem } from '../../../core/interfaces/file-system.interface';
+import type { Adapters } from '../../../core/interfaces/adapters.interface';
 import type { PreferenceServices } from '../../preferences/preferences.services';
 import { BYTES_PER_MB } from '../constants/storage.constant';
 import type { VideoDeletionOptions } from '../interfaces/storage.interface';
@@ -17,14 +17,14 @@ export interface VideoDeletion {
 }
 
 interface VideoDeletionDependencies {
+  adapters: Pick<Adapters, 'crashReporter' | 'fileSystem'>;
   videos: VideoRepository;
-  fileSystem: FileSystem;
   preferences: Pick<PreferenceServices, 'getPreferences'>;
 }
 
 export function createVideoDeletion({
+  adapters: { crashReporter, fileSystem },
   videos,
-  fileSystem,
   preferences,
 }: VideoDeletionDependencies): VideoDeletion {
   async function evictSegments(currentTripId: string): Promise<void> {
@@ -42,8 +42,13 @@ export function createVideoDeletion({
       if (await videos.isSegmentProtected(segment.id)) {
         return evictSegments(currentTripId);
       }
-      await fileSystem.deletePath(segment.localUri);
-      await videos.clearLocalFile(segment.id);
+      try {
+        await fileSystem.deletePath(segment.localUri);
+        await videos.clearLocalFile(segment.id);
+      } catch (error) {
+        // This segment is selected first in every later run too, and must not block the others.
+        crashReporter.reportError(error);
+      }
     }
   }
 

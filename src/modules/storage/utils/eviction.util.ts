@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit/array';
+
 import { SPARED_SEGMENT_COUNT } from '../constants/storage.constant';
 import type { LocalSegment } from '../interfaces/storage.interface';
 import { calculateUsage } from './storage-usage.util';
@@ -17,7 +19,12 @@ export function selectSegmentsToEvict({
 }: EvictionInput): LocalSegment[] {
   const { usedBytes, protectedBytes } = calculateUsage(segments);
   const sparedTripId = protectedBytes > limitBytes ? currentTripId : null;
-  const candidates = segments
+  // The current trip is the newest even if the system clock has been set back since the others.
+  const [currentSegments, earlierSegments] = partition(
+    segments,
+    segment => segment.tripId === currentTripId,
+  );
+  const candidates = [...earlierSegments, ...currentSegments]
     .filter(segment => segment.fileStatus !== 'open')
     .slice(0, -SPARED_SEGMENT_COUNT)
     .filter(segment => !segment.isProtected && segment.tripId !== sparedTripId);

@@ -1,3 +1,4 @@
+import { formatCount } from '../../../shared/utils/count-format.util';
 import { formatDuration } from '../../../shared/utils/time-format.util';
 import type { UnitFormatter } from '../../../shared/utils/unit-formatter.util';
 import { BYTES_PER_MB } from '../constants/storage.constant';
@@ -16,10 +17,6 @@ import {
   summarizeVideo,
   type VideoSummary,
 } from './trip-video.util';
-
-function formatClipCount(count: number): string {
-  return count === 1 ? '1 clip' : `${count} clips`;
-}
 
 /** "2.6 of 4 GB", "405 MB of 4 GB" */
 export function describeUsage(
@@ -70,7 +67,7 @@ export function describeProtection({
   }
   return protectedCount === segmentCount
     ? 'protected'
-    : `${formatClipCount(protectedCount)} protected`;
+    : `${formatCount(protectedCount, 'clip')} protected`;
 }
 
 /** Names what "delete video only" removes, and how much of it cannot be restored. */
@@ -82,15 +79,15 @@ export function describeDeletion(
   const { segmentCount, localCount, localBytes, uploadedCount } =
     summarizeVideo(selectSegmentsToDelete(segments, options));
   const lostCount = segmentCount - (options.keepsCloudCopy ? uploadedCount : 0);
-  const removal = `This deletes ${formatClipCount(localCount)} (${formatBytes(localBytes)}) from this phone`;
+  const removal = `This deletes ${formatCount(localCount, 'clip')} (${formatBytes(localBytes)}) from this phone`;
 
   if (uploadedCount === 0) {
     return `${removal} for good.`;
   }
   if (!options.keepsCloudCopy) {
-    return `${removal} and ${formatClipCount(uploadedCount)} from the cloud, for good.`;
+    return `${removal} and ${formatCount(uploadedCount, 'clip')} from the cloud, for good.`;
   }
   return lostCount === 0
     ? `${removal}. You can still play the cloud copy.`
-    : `${removal}. ${formatClipCount(lostCount)} not backed up yet will be gone for good.`;
+    : `${removal}. ${formatCount(lostCount, 'clip')} not backed up yet will be gone for good.`;
 }

@@ -135,6 +135,18 @@ describe('evictSegments', () => {
     ]);
   });
 
+  it('continues past a file that cannot be deleted', async () => {
+    const segments = await insertVideo(Array(7).fill({}));
+    jest
+      .spyOn(account.adapters.fileSystem, 'deletePath')
+      .mockRejectedValueOnce(new Error('EIO'));
+
+    await storage.evictSegments('current');
+
+    expect(segments.slice(0, 2).map(hasFile)).toEqual([true, false]);
+    expect(account.adapters.crashReporter.errors).toHaveLength(1);
+  });
+
   it('keeps the cloud copy of an evicted segment', async () => {
     await insertVideo([
       { state: 'uploaded' },

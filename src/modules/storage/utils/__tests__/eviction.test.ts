@@ -46,6 +46,10 @@ describe('selectSegmentsToEvict', () => {
     ]);
   });
 
+  it('treats the current trip as newest after the system clock was set back', () => {
+    expect(selectIndexes(800, [3, { tripId: 'current' }], [7])).toEqual([3, 4]);
+  });
+
   it("selects the current trip's older segments while protected video fits the limit", () => {
     expect(
       selectIndexes(

@@ -21,6 +21,8 @@ export interface FileSharing {
     prepareFiles: (directory: StagingDirectory) => Promise<SharedFile[]>,
   ): Promise<void>;
   shareTextFile(file: TextFile): Promise<void>;
+  /** Deletes what finished or killed exports left behind. Never rejects. */
+  deleteTemporaryFiles(): Promise<void>;
 }
 
 export function createFileSharing(
@@ -34,12 +36,15 @@ export function createFileSharing(
   const exportDirectory = `${accountDirectory}/exports`;
   const activeNames = new Set<string>();
 
-  /** Also removes what an export left behind when the app was killed. */
-  async function deleteInactiveDirectories(): Promise<void> {
-    for (const name of await fileSystem.listDirectory(exportDirectory)) {
-      if (!activeNames.has(name)) {
-        await fileSystem.deletePath(`${exportDirectory}/${name}`);
+  async function deleteTemporaryFiles(): Promise<void> {
+    try {
+      for (const name of await fileSystem.listDirectory(exportDirectory)) {
+        if (!activeNames.has(name)) {
+          await fileSystem.deletePath(`${exportDirectory}/${name}`);
+        }
       }
+    } catch (error) {
+      crashReporter.reportError(error);
     }
   }
 
@@ -66,11 +71,12 @@ export function createFileSharing(
       await shareSheet.shareFiles(files, title);
     } finally {
       activeNames.delete(name);
-      await deleteInactiveDirectories().catch(crashReporter.reportError);
+      await deleteTemporaryFiles();
     }
   };
 
   return {
+    deleteTemporaryFiles,
     shareFiles,
     shareTextFile: file =>
       shareFiles(file.fileName, async directory => [

@@ -1,10 +1,15 @@
+import { sortBy } from 'es-toolkit/array';
+
 import type { Adapters } from '../../../core/interfaces/adapters.interface';
 import type { SharedFile } from '../../../core/interfaces/share-sheet.interface';
 import type { UnitFormatter } from '../../../shared/utils/unit-formatter.util';
 import type { RoutePoint } from '../../scoring';
 import type { EvidenceSegment } from '../interfaces/evidence.interface';
 import type { Moment } from '../interfaces/moment.interface';
-import type { TimelineSegment } from '../interfaces/timeline.interface';
+import type {
+  TimelineSegment,
+  TimeRange,
+} from '../interfaces/timeline.interface';
 import type { TripDetail } from '../interfaces/trip.interface';
 import { renderEvidenceSummary } from '../utils/export/evidence-summary.util';
 import { formatExportFileName } from '../utils/export/export-format.util';
@@ -16,6 +21,7 @@ import {
 import { listMoments } from '../utils/moment.util';
 import { buildTimeline, isInRange } from '../utils/timeline.util';
 import { findNearestPoint } from '../utils/track-sample.util';
+import { redactTripEnds } from '../utils/trip-title.util';
 import {
   createFileSharing,
   type FileSharing,
@@ -40,10 +46,11 @@ interface EvidenceOptions {
   isLocalOnly?: boolean;
 }
 
-/** Each method opens the share sheet. None changes an original or leaves a temporary file. */
-export interface TripExports extends Pick<FileSharing, 'shareTextFile'> {
+/** No export changes an original or leaves a temporary file. */
+export interface TripExports extends Omit<FileSharing, 'shareFiles'> {
   shareSegment(detail: TripDetail, segment: TimelineSegment): Promise<void>;
   shareRoute(detail: TripDetail, formatter: UnitFormatter): Promise<void>;
+  /** Evidence goes to a third party, so it holds no position from outside the incident window. */
   shareEvidence(detail: TripDetail, options: EvidenceOptions): Promise<void>;
 }
 
@@ -51,37 +58,39 @@ export function createTripExports(
   dependencies: TripExportDependencies,
 ): TripExports {
   const { accountDirectory, adapters, tracks } = dependencies;
-  const { shareFiles, shareTextFile } = createFileSharing(
+  const { shareFiles, ...fileSharing } = createFileSharing(
     adapters,
     accountDirectory,
   );
   const { findLocalFile, findOrDownloadFile, hashFile } =
     createSegmentFileService(dependencies);
 
+  /** Without `range` the file covers the whole trip. */
   async function writeRouteFile(
     directory: StagingDirectory,
     detail: TripDetail,
     formatter: UnitFormatter,
-  ): Promise<{ file: SharedFile; points: RoutePoint[] }> {
+    range?: TimeRange,
+  ): Promise<{ file: SharedFile; moments: Moment[]; points: RoutePoint[] }> {
     const { trip } = detail;
     await tracks.loadOverview(trip);
-    const points = await tracks.listPoints(trip);
+    const points = await tracks.listPoints(trip, range);
     // An incident stores the last position known at the time. The summary states the nearest one.
     const incidents = detail.incidents.map(incident => {
       const { lat, lng } =
         findNearestPoint(points, incident.timestampMs) ?? incident;
       return { ...incident, lat, lng };
     });
+    const moments = listMoments({ ...detail, incidents }, formatter).filter(
+      ({ timestampMs }) => !range || isInRange(timestampMs, range),
+    );
+    const startMs = Math.max(trip.startedAt, range?.startMs ?? 0);
     const file = await directory.writeTextFile({
-      fileName: formatExportFileName(trip, trip.startedAt, 'route.gpx'),
+      fileName: formatExportFileName(trip, startMs, 'route.gpx'),
       mediaType: 'application/gpx+xml',
-      content: renderGpx(
-        trip,
-        points,
-        listMoments({ ...detail, incidents }, formatter),
-      ),
+      content: renderGpx(trip, points, moments),
     });
-    return { file, points };
+    return { file, moments, points };
   }
 
   async function prepareEvidence(
@@ -89,12 +98,15 @@ export function createTripExports(
     detail: TripDetail,
     { moment, formatter, isLocalOnly }: EvidenceOptions,
   ): Promise<SharedFile[]> {
-    const { trip, vehicle } = detail;
+    const trip = redactTripEnds(detail.trip);
     const timeline = buildTimeline(detail);
     const incidentWindow = getIncidentWindow(moment.timestampMs);
-    const isInWindow = ({ timestampMs }: { timestampMs: number }): boolean =>
-      isInRange(timestampMs, incidentWindow);
-    const route = await writeRouteFile(directory, detail, formatter);
+    const route = await writeRouteFile(
+      directory,
+      { ...detail, trip },
+      formatter,
+      incidentWindow,
+    );
 
     // One at a time: after a failure no download may still be writing into the deleted directory.
     const segments: EvidenceSegment[] = [];
@@ -112,16 +124,14 @@ export function createTripExports(
       mediaType: 'text/html',
       content: renderEvidenceSummary({
         trip,
-        vehicle,
+        vehicle: detail.vehicle,
         moment,
         period: {
           startMs: Math.max(incidentWindow.startMs, timeline.startMs),
           endMs: Math.min(incidentWindow.endMs, timeline.endMs),
         },
-        markedMoments: listMoments(detail, formatter)
-          .filter(isInWindow)
-          .sort((left, right) => left.timestampMs - right.timestampMs),
-        points: route.points.filter(isInWindow),
+        markedMoments: sortBy(route.moments, ['timestampMs']),
+        points: route.points,
         segments,
         routeFile: await hashFile(route.file),
         exportedAt: adapters.clock.getNowMs(),
@@ -136,7 +146,7 @@ export function createTripExports(
   }
 
   return {
-    shareTextFile,
+    ...fileSharing,
     shareSegment: ({ trip }, target) =>
       shareFiles('Dashcam clip', async directory => {
         const file = await findOrDownloadFile(trip, target, directory.path);

@@ -3,6 +3,7 @@ import type { LatLng } from '../../../shared/utils/geo.util';
 
 /** About 100 m. */
 const SHORT_COORDINATE_DECIMALS = 3;
+const UNNAMED_END_LABEL = 'Unnamed place';
 const MS_PER_MINUTE = 60_000;
 
 type TripEndFields = Pick<
@@ -61,6 +62,17 @@ export function formatTripTitle(
   }
   const localStartMs = trip.startedAt + trip.utcOffsetMin * MS_PER_MINUTE;
   return `${getDayPartName(new Date(localStartMs).getUTCHours())} trip`;
+}
+
+/** Returns `trip` with labels from which `formatTripTitle` builds a title without coordinates. */
+export function redactTripEnds(trip: Trip): Trip {
+  return trip.startLabel === null && trip.endLabel === null
+    ? trip
+    : {
+        ...trip,
+        startLabel: trip.startLabel ?? UNNAMED_END_LABEL,
+        endLabel: trip.endLabel ?? UNNAMED_END_LABEL,
+      };
 }
 
 function getDayPartName(hour: number): string {

@@ -126,8 +126,31 @@ describe('shareEvidence', () => {
       'clearmile-2026-06-10-120400-clip-5.mp4',
       'clearmile-2026-06-10-120500-clip-6.mp4',
       'clearmile-2026-06-10-120600-clip-7.mp4',
-      'clearmile-2026-06-10-120000-route.gpx',
+      'clearmile-2026-06-10-120310-route.gpx',
     ]);
+  });
+
+  it('discloses no position or event from outside the incident window', async () => {
+    const { exportEvidence } = await createExportableTrip({
+      events: [{ timestampMs: getTripTimeMs(20) }],
+    });
+
+    const { files } = await exportEvidence({ elapsedS: 310 });
+
+    const times = files[1].text.match(/\d\d:\d\d:\d\d/g)!.sort();
+    expect([times[0], times.at(-1)]).toEqual(['12:03:10', '12:06:09']);
+  });
+
+  it('does not disclose the coordinates of an unnamed end in the title', async () => {
+    const { exportEvidence } = await createExportableTrip({
+      trip: { startLabel: 'Office', endLabel: null },
+    });
+
+    const { files } = await exportEvidence();
+
+    expect(files.map(({ text }) => text)).toEqual(
+      Array(2).fill(expect.stringContaining('Office → Unnamed place')),
+    );
   });
 
   it('fails offline rather than silently leaving out a backed-up segment', async () => {

@@ -123,6 +123,7 @@ function renderIntegrity(
 
 export function renderFileTable({
   formatter,
+  period,
   routeFile,
   segments,
   trip,
@@ -147,7 +148,7 @@ export function renderFileTable({
       : [],
   );
   const routeRow = renderFileRow(
-    'Whole trip',
+    formatTimeRange(period, trip.utcOffsetMin),
     routeFile,
     markup`<small>Positions and speeds in GPX 1.1 format.</small>`,
   );

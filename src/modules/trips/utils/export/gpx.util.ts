@@ -64,7 +64,7 @@ export function renderGpx(
   xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v2"
   xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance"
   xsi:schemaLocation="http://www.topografix.com/GPX/1/1 http://www.topografix.com/GPX/1/1/gpx.xsd">
-  <metadata><name>${title}</name>${renderTime(trip.startedAt)}</metadata>${moments.map(renderWaypoint)}
+  <metadata><name>${title}</name>${renderTime(points[0]?.timestampMs ?? trip.startedAt)}</metadata>${moments.map(renderWaypoint)}
   <trk>
     <name>${title}</name>${trip.note ? markup`<desc>${trip.note}</desc>` : null}${splitAtGaps(points).map(renderTrackSegment)}
   </trk>

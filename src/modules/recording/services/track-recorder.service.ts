@@ -1,4 +1,3 @@
-import type { WriteStatement } from '../../../core/database/database';
 import type { Fix } from '../../../core/interfaces/location.interface';
 import type { MotionSample } from '../../../core/interfaces/motion.interface';
 import type {
@@ -45,9 +44,11 @@ export function createTrackRecorder(
 ): TrackRecorder {
   const analyzer = createTrackAnalyzer(trip);
   const reportedEventKeys = new Set<string>();
+  /** Written once they stop growing, because each write makes the mounted screens refetch. */
+  const growingEvents = new Map<string, ScoredEvent>();
   let lastSignalMs: number | null = null;
 
-  /** SQLite stores NaN as NULL, and a write that can never succeed would block the queue. */
+  /** SQLite stores NaN as NULL, and the first fix can be a cached one from before the trip. */
   function isStorableFix({ timestampMs, lat, lng }: Fix): boolean {
     return (
       [timestampMs, lat, lng].every(Number.isFinite) &&
@@ -55,20 +56,23 @@ export function createTrackRecorder(
     );
   }
 
-  function handleOutput(
-    { events, impacts }: ScorerOutput,
-    fixInserts: WriteStatement[] = [],
-  ): void {
-    if (fixInserts.length + events.length > 0) {
-      writeQueue.enqueue(
-        ...fixInserts,
-        ...events.map(event => buildEventUpsert(database, trip.id, event)),
-      );
-    }
+  function storeEvent(event: ScoredEvent): void {
+    writeQueue.enqueue(buildEventUpsert(database, trip.id, event));
+  }
+
+  function storeGrownEvents(): void {
+    growingEvents.forEach(storeEvent);
+    growingEvents.clear();
+  }
+
+  function handleOutput({ events, impacts }: ScorerOutput): void {
     for (const event of events) {
       const key = getEventKey(event);
-      if (!reportedEventKeys.has(key)) {
+      if (reportedEventKeys.has(key)) {
+        growingEvents.set(key, event);
+      } else {
         reportedEventKeys.add(key);
+        storeEvent(event);
         onEvent(event);
       }
     }
@@ -80,11 +84,15 @@ export function createTrackRecorder(
       if (!isStorableFix(fix)) {
         return;
       }
+      writeQueue.enqueue(buildFixInsert(database, trip.id, fix));
       const output = analyzer.addFix(fix);
       if (output.points.length > 0) {
         lastSignalMs = clock.getNowMs();
       }
-      handleOutput(output, [buildFixInsert(database, trip.id, fix)]);
+      handleOutput(output);
+      if (output.events.length === 0) {
+        storeGrownEvents();
+      }
     },
     addMotionSamples(samples) {
       samples.forEach(sample => handleOutput(analyzer.addMotionSample(sample)));
@@ -100,6 +108,7 @@ export function createTrackRecorder(
     },
     finishTrack() {
       handleOutput(analyzer.finish());
+      storeGrownEvents();
       return analyzer.buildAnalysis();
     },
   };

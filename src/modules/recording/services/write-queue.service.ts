@@ -7,7 +7,10 @@ import {
 /** Bounds the cost of one retry while a backlog grows. */
 const MAX_ENTRIES_PER_BATCH = 100;
 
-/** Writes in order. A write that fails stays queued, and is retried by the next flush. */
+/**
+ * Writes in order. An entry that fails stays queued for the next flush, unless it violates a
+ * constraint: that one can never succeed, and is dropped so that the rest of the trip is stored.
+ */
 export interface WriteQueue {
   /** Queues `statements` for one transaction and starts a flush. */
   enqueue(...statements: WriteStatement[]): void;
@@ -16,7 +19,11 @@ export interface WriteQueue {
   isFailing(): boolean;
 }
 
-/** `onError` is called for the first of consecutive failures. */
+function isConstraintViolation(error: unknown): boolean {
+  return String(error).includes('constraint failed');
+}
+
+/** `onError` is called for each dropped entry, and for the first of consecutive failures. */
 export function createWriteQueue(
   database: Database,
   onError: (error: unknown) => void,
@@ -25,12 +32,27 @@ export function createWriteQueue(
   let runningFlush: Promise<boolean> | null = null;
   let isFailing = false;
 
-  async function writeEntries(): Promise<boolean> {
+  /** Writes and dequeues up to `entryCount` entries. */
+  async function writeEntries(entryCount: number): Promise<void> {
+    try {
+      await executeBatch(database, entries.slice(0, entryCount).flat());
+    } catch (error) {
+      if (!isConstraintViolation(error)) {
+        throw error;
+      }
+      if (entryCount > 1) {
+        // Halving isolates the entry that violates the constraint.
+        return writeEntries(Math.ceil(entryCount / 2));
+      }
+      onError(error);
+    }
+    entries.splice(0, entryCount);
+  }
+
+  async function runFlush(): Promise<boolean> {
     try {
       while (entries.length > 0) {
-        const batch = entries.slice(0, MAX_ENTRIES_PER_BATCH);
-        await executeBatch(database, batch.flat());
-        entries.splice(0, batch.length);
+        await writeEntries(Math.min(entries.length, MAX_ENTRIES_PER_BATCH));
       }
       isFailing = false;
     } catch (error) {
@@ -47,7 +69,7 @@ export function createWriteQueue(
     if (entries.length === 0) {
       return Promise.resolve(true);
     }
-    runningFlush ??= writeEntries();
+    runningFlush ??= runFlush();
     return runningFlush;
   }
 

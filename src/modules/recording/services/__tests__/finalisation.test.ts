@@ -63,6 +63,18 @@ describe('stopping a trip', () => {
     ]);
   });
 
+  it('does not rewrite a growing event with each fix, which would refetch the reports', async () => {
+    const app = await startTestRecording();
+    await app.driveFor(10, 150);
+    const writtenTableNames: string[] = [];
+    app.tableChanges.subscribe(names => writtenTableNames.push(...names));
+
+    await app.driveFor(20, 150);
+
+    expect(await app.database.$count(drivingEvents)).toBe(1);
+    expect(writtenTableNames).not.toContain('driving_events');
+  });
+
   it('scores with the sensitivity and speed cap that the trip started with', async () => {
     const app = await createTestRecording();
     app.preferences.updatePreferences({ sensitivity: 'high', speedCapKmh: 50 });

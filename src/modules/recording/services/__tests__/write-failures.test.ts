@@ -1,8 +1,10 @@
+import { createTestAccount } from '../../../../../test/support/test-account';
 import {
   startTestRecording,
   type TestRecording,
 } from '../../../../../test/support/test-recording';
-import { trackPoints } from '../../../../core/database/schema';
+import { savedLocations, trackPoints } from '../../../../core/database/schema';
+import { createWriteQueue } from '../write-queue.service';
 
 function failWrites({ sqlDriver }: TestRecording) {
   return jest
@@ -99,5 +101,25 @@ describe('while database writes fail', () => {
     await stop;
 
     expect(app.recorder.state.getValue().phase).toBe('idle');
+  });
+});
+
+describe('a write that violates a constraint', () => {
+  it('is reported and does not block the writes around it', async () => {
+    const { database } = await createTestAccount();
+    const onError = jest.fn();
+    const queue = createWriteQueue(database, onError);
+
+    for (const id of ['a', 'b', 'a', 'c']) {
+      queue.enqueue(
+        database
+          .insert(savedLocations)
+          .values({ id, name: id, lat: 0, lng: 0 }),
+      );
+    }
+
+    expect(await queue.flush()).toBe(true);
+    expect(await database.$count(savedLocations)).toBe(3);
+    expect(onError).toHaveBeenCalledTimes(1);
   });
 });

@@ -15,11 +15,16 @@ import {
   buildUnfinishedTripUpdate,
   insertTrip,
 } from '../repositories/trip.repository';
+import { waitWithTimeout } from '../utils/timeout.util';
 import { createDeviceMonitor } from './device-monitor.service';
 import { finaliseTrip } from './finalisation.service';
 import type { SegmentMaintenance } from './segment-maintenance.service';
 import { startTripSession } from './trip-session.service';
+import { applyTripTime } from './trip-time.service';
 import { createWriteQueue } from './write-queue.service';
+
+/** After this the trip starts on the default conditions, and the next poll corrects them. */
+const CONDITIONS_TIMEOUT_MS = 2_000;
 
 export type StopCause = 'driver' | 'idle_timeout';
 
@@ -64,17 +69,22 @@ export async function openTrip(
   dependencies: RecordingDependencies,
   { vehicle, maintenance, onIdleTimeout }: TripOptions,
 ): Promise<OpenTrip> {
-  const { adapters, database } = dependencies;
+  const { database } = dependencies;
+  const adapters = applyTripTime(dependencies.adapters);
   const deviceMonitor = createDeviceMonitor(adapters);
-  await deviceMonitor.refreshConditions();
+  await waitWithTimeout(deviceMonitor.refreshConditions(), {
+    clock: adapters.clock,
+    timeoutMs: CONDITIONS_TIMEOUT_MS,
+    name: 'refreshConditions',
+  }).catch(adapters.crashReporter.reportError);
 
-  const trip = await createTrip(dependencies, vehicle.id);
+  const trip = await createTrip({ ...dependencies, adapters }, vehicle.id);
   const writeQueue = createWriteQueue(
     database,
     adapters.crashReporter.reportError,
   );
   const { stopSession, ...session } = startTripSession(
-    { ...dependencies, trip, writeQueue, maintenance },
+    { ...dependencies, adapters, trip, writeQueue, maintenance },
     { deviceMonitor, onIdleTimeout },
   );
 

@@ -52,6 +52,7 @@ export async function createAccountServices(
     };
     const modules = await createModuleServices(dependencies);
     await modules.recording.prepareRecording();
+    modules.trips.exports.deleteTemporaryFiles();
     modules.sync.startSync();
 
     const queryClient = createQueryClient();
@@ -67,7 +68,7 @@ export async function createAccountServices(
       async closeServices() {
         stopInvalidation();
         await modules.sync.stopSync();
-        await modules.recording.waitForMaintenance();
+        await modules.recording.stopBackgroundWork();
         await persistor.flush();
         persistor.pause();
         queryClient.clear();

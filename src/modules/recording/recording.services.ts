@@ -1,30 +1,51 @@
+import { noop } from 'es-toolkit/function';
+
 import type { RecordingDependencies } from './interfaces/recording-dependencies.interface';
 import { createRecorder, type Recorder } from './services/recorder.service';
 import { createRecovery, type Recovery } from './services/recovery.service';
 import { createSegmentMaintenance } from './services/segment-maintenance.service';
+import { waitWithTimeout } from './utils/timeout.util';
+
+/** After this the app opens, and recovery continues behind the first screen. */
+const LAUNCH_TIMEOUT_MS = 3_000;
 
 export interface RecordingServices {
   recorder: Recorder;
   recovery: Recovery;
   /** Recovers from a kill. Called at launch, before the first screen. */
   prepareRecording(): Promise<void>;
-  /** Resolves once eviction and hashing no longer use the database. */
+  /** Resolves once the scheduled eviction and hashing have finished. */
   waitForMaintenance(): Promise<void>;
+  /** Called before the account's database is closed. */
+  stopBackgroundWork(): Promise<void>;
 }
 
 export function createRecordingServices(
   dependencies: RecordingDependencies,
 ): RecordingServices {
   const maintenance = createSegmentMaintenance(dependencies);
-  const recovery = createRecovery(dependencies);
+  const recorder = createRecorder(dependencies, maintenance);
+  const recovery = createRecovery(dependencies, tripId => {
+    const state = recorder.state.getValue();
+    return 'trip' in state && state.trip.tripId === tripId;
+  });
 
   return {
-    recorder: createRecorder(dependencies, maintenance),
+    recorder,
     recovery,
-    async prepareRecording() {
-      await recovery.recoverTrips();
-      maintenance.scheduleHashing();
-    },
+    prepareRecording: () =>
+      waitWithTimeout(
+        recovery.recoverTrips().then(maintenance.scheduleHashing),
+        {
+          clock: dependencies.adapters.clock,
+          timeoutMs: LAUNCH_TIMEOUT_MS,
+          name: 'recoverTrips',
+        },
+      ).catch(noop),
     waitForMaintenance: maintenance.waitUntilIdle,
+    stopBackgroundWork() {
+      recovery.stopRetries();
+      return maintenance.stopMaintenance();
+    },
   };
 }

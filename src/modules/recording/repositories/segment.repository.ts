@@ -101,3 +101,17 @@ export async function listUnhashedSegments(
     .orderBy(desc(videoSegments.startedAt));
   return segments.filter(hasFile);
 }
+
+/** Has no effect if the recorder has finished the file since `segment` was read. */
+export async function saveSha256(
+  database: Database,
+  { id, fileStatus }: VideoSegment,
+  sha256: string,
+): Promise<void> {
+  await database
+    .update(videoSegments)
+    .set({ sha256 })
+    .where(
+      and(eq(videoSegments.id, id), eq(videoSegments.fileStatus, fileStatus)),
+    );
+}

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Database, WriteStatement } from '../../../core/database/database';
 import {
@@ -9,11 +9,10 @@ import {
   type Trip,
   trips,
 } from '../../../core/database/schema';
+import { IS_UNFINISHED_TRIP } from '../../../core/database/sql-conditions';
 import type { Fix } from '../../../core/interfaces/location.interface';
 import { createId } from '../../../shared/utils/id.util';
 import type { ScoredEvent } from '../../scoring';
-
-const IS_UNFINISHED = inArray(trips.state, ['recording', 'finalising']);
 
 export async function insertTrip(
   database: Database,
@@ -26,7 +25,7 @@ export async function listUnfinishedTrips(database: Database): Promise<Trip[]> {
   return database
     .select()
     .from(trips)
-    .where(IS_UNFINISHED)
+    .where(IS_UNFINISHED_TRIP)
     .orderBy(trips.startedAt);
 }
 
@@ -39,7 +38,7 @@ export function buildUnfinishedTripUpdate(
   return database
     .update(trips)
     .set(changes)
-    .where(and(eq(trips.id, tripId), IS_UNFINISHED));
+    .where(and(eq(trips.id, tripId), IS_UNFINISHED_TRIP));
 }
 
 export function buildFixInsert(
@@ -48,18 +47,6 @@ export function buildFixInsert(
   fix: Fix,
 ): WriteStatement {
   return database.insert(trackPoints).values({ ...fix, tripId });
-}
-
-/** Returns the fixes in their order of arrival. */
-export async function listFixes(
-  database: Database,
-  tripId: string,
-): Promise<Fix[]> {
-  return database
-    .select()
-    .from(trackPoints)
-    .where(eq(trackPoints.tripId, tripId))
-    .orderBy(trackPoints.id);
 }
 
 export function buildEventUpsert(

@@ -1,12 +1,9 @@
 import type { Incident } from '../../../core/database/schema';
 import type { LatLng } from '../../../shared/utils/geo.util';
 import { createId } from '../../../shared/utils/id.util';
-import { isSegmentProtectedByIncidents } from '../../trips/utils/incident-window.util';
+import { buildWindowProtectionUpdate } from '../../trips/repositories/segment-protection.repository';
 import type { TripContext } from '../interfaces/trip-context.interface';
-import {
-  buildIncidentInsert,
-  buildSegmentProtection,
-} from '../repositories/incident.repository';
+import { buildIncidentInsert } from '../repositories/incident.repository';
 
 /** A closed file survives the power loss that can follow a collision. */
 const IMPACT_ROTATION_DELAY_MS = 5_000;
@@ -21,8 +18,6 @@ export type IncidentTrigger = Pick<
 export interface IncidentRecorder {
   /** Stores the incident and protects the segments that exist so far. */
   recordIncident(trigger: IncidentTrigger, position: LatLng | null): void;
-  /** Returns whether an earlier incident protects a segment that starts at `startedAt`. */
-  isStartProtected(startedAt: number): boolean;
   /** Returns true once per impact, when the open segment is due to be closed. */
   consumeDueRotation(nowMs: number): boolean;
 }
@@ -61,7 +56,7 @@ export function createIncidentRecorder({
       incidents.push(incident);
       writeQueue.enqueue(
         buildIncidentInsert(database, incident),
-        buildSegmentProtection(database, incident),
+        buildWindowProtectionUpdate(database, incident.timestampMs),
       );
       if (incident.source === 'impact') {
         rotationDeadlinesMs.push(
@@ -69,8 +64,6 @@ export function createIncidentRecorder({
         );
       }
     },
-    isStartProtected: startedAt =>
-      isSegmentProtectedByIncidents({ startedAt, durationMs: 0 }, incidents),
     consumeDueRotation(nowMs) {
       const isDue = nowMs >= (rotationDeadlinesMs[0] ?? Infinity);
       if (isDue) {

@@ -7,14 +7,16 @@ import type {
 } from '../../../core/interfaces/location.interface';
 import { createSerialQueue } from '../../../core/state/serial-queue';
 import { TRACKING_NOTIFICATION } from '../constants/notification.constant';
+import { waitWithTimeout } from '../utils/timeout.util';
 
 const RETRY_DELAY_MS = 5_000;
+const CALL_TIMEOUT_MS = 10_000;
 
 export interface LocationSupervisor {
   /** Starts tracking, and starts it again after a failure or once the permission is back. */
   superviseTracking(nowMs: number, hasPermission: boolean): void;
   requestRestart(): void;
-  /** No fix is delivered after this call. Never rejects. */
+  /** No fix is delivered after this call. Resolves in bounded time, and never rejects. */
   stopTracking(): Promise<void>;
 }
 
@@ -35,6 +37,18 @@ export function createLocationSupervisor(
     },
   };
 
+  function runCall(name: string, call: () => Promise<void>): Promise<void> {
+    return runSerially(() =>
+      waitWithTimeout(call(), { clock, timeoutMs: CALL_TIMEOUT_MS, name }),
+    );
+  }
+
+  async function startTracking(): Promise<void> {
+    if (!isStopped) {
+      await location.startTracking(options);
+    }
+  }
+
   function requestRestart(): void {
     nextStartMs = 0;
   }
@@ -45,7 +59,7 @@ export function createLocationSupervisor(
         requestRestart();
       } else if (nowMs >= nextStartMs) {
         nextStartMs = Infinity;
-        runSerially(() => location.startTracking(options)).catch(error => {
+        runCall('startTracking', startTracking).catch(error => {
           reportFirstError(error);
           nextStartMs = clock.getNowMs() + RETRY_DELAY_MS;
         });
@@ -54,7 +68,7 @@ export function createLocationSupervisor(
     requestRestart,
     stopTracking() {
       isStopped = true;
-      return runSerially(() => location.stopTracking()).catch(
+      return runCall('stopTracking', () => location.stopTracking()).catch(
         crashReporter.reportError,
       );
     },

@@ -15,13 +15,16 @@ interface VideoFile {
 }
 
 /** Also removes empty trip directories, so that the listing does not grow with the history. */
-async function scanVideoDirectory({
-  adapters: { fileSystem },
-  accountDirectory,
-}: RecordingDependencies): Promise<VideoFile[]> {
+async function scanVideoDirectory(
+  { adapters: { fileSystem }, accountDirectory }: RecordingDependencies,
+  isTripActive: (tripId: string) => boolean,
+): Promise<VideoFile[]> {
   const files: VideoFile[] = [];
   const videoDirectory = getVideoDirectory(accountDirectory);
   for (const tripId of await fileSystem.listDirectory(videoDirectory)) {
+    if (isTripActive(tripId)) {
+      continue;
+    }
     const directory = getTripDirectory(accountDirectory, tripId);
     const fileNames = await fileSystem.listDirectory(directory);
     if (fileNames.length === 0) {
@@ -60,19 +63,23 @@ async function restoreUnreferencedFile(
 
 /**
  * Makes the rows agree with the files: a file without a row gets one, and a row without a file
- * loses its `localUri`. No file with content is deleted. Open segments are left to recovery.
+ * loses its `localUri`. No file with content is deleted. Open segments are left to recovery, and
+ * the directory of a trip that has started meanwhile is left to the recorder.
  */
 export async function reconcileSegments(
   dependencies: RecordingDependencies,
+  isTripActive: (tripId: string) => boolean,
 ): Promise<void> {
   const { adapters, storage } = dependencies;
-  const files = await scanVideoDirectory(dependencies);
+  const files = await scanVideoDirectory(dependencies, isTripActive);
   const segments = await storage.videos.listLocalSegments();
 
   const referencedPaths = new Set(segments.map(({ localUri }) => localUri));
   for (const file of files) {
     if (!referencedPaths.has(file.path)) {
-      await restoreUnreferencedFile(dependencies, file);
+      await restoreUnreferencedFile(dependencies, file).catch(
+        adapters.crashReporter.reportError,
+      );
     }
   }
 

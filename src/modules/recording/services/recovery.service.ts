@@ -6,25 +6,26 @@ import {
   createObservable,
   type ReadonlyObservable,
 } from '../../../core/state/observable';
+import { buildTripProtectionUpdate } from '../../trips/repositories/segment-protection.repository';
+import { createTrackRepository } from '../../trips/repositories/track.repository';
 import { STATUS_NOTIFICATION_ID } from '../constants/notification.constant';
 import type { RecordingDependencies } from '../interfaces/recording-dependencies.interface';
-import {
-  buildSegmentProtection,
-  listIncidents,
-} from '../repositories/incident.repository';
+import { listIncidents } from '../repositories/incident.repository';
 import { findVideoEndMs } from '../repositories/segment.repository';
 import {
   buildEventUpsert,
   findTrip,
-  listFixes,
   listUnfinishedTrips,
 } from '../repositories/trip.repository';
+import { startTimeout } from '../utils/timeout.util';
 import { finaliseTrip } from './finalisation.service';
 import { reconcileSegments } from './reconciliation.service';
 import { buildSegmentRecovery } from './segment-recovery.service';
 import { createTrackAnalyzer, getEventKey } from './track-analyzer.service';
 
 const RECOVERED_TRIP_KEY = 'recording.recoveredTripId';
+/** Doubles with each failure, because each attempt rescores the trip. */
+const FIRST_RETRY_DELAY_MS = 5_000;
 
 export interface Recovery {
   /** The recovered trip that the driver has not acknowledged. It persists across launches. */
@@ -33,10 +34,11 @@ export interface Recovery {
   findRecoveredTrip(): Promise<Trip | null>;
   acknowledgeRecovery(): void;
   /**
-   * Must finish before a trip starts. Each step can be repeated after a kill. Never rejects: the
-   * app has to open on a full disk too, and the next launch tries again.
+   * Must be called before a trip starts, and may run on beside one. Each step can be repeated after
+   * a kill. Never rejects: a trip that cannot be finalised, as on a full disk, is retried later.
    */
   recoverTrips(): Promise<void>;
+  stopRetries(): void;
 }
 
 async function recoverTrip(
@@ -45,7 +47,7 @@ async function recoverTrip(
 ): Promise<void> {
   const { database } = dependencies;
   const analyzer = createTrackAnalyzer(trip);
-  const fixes = await listFixes(database, trip.id);
+  const fixes = await createTrackRepository(database).listFixes(trip.id);
   const eventVersions = [
     ...fixes.flatMap(fix => analyzer.addFix(fix).events),
     ...analyzer.finish().events,
@@ -62,7 +64,7 @@ async function recoverTrip(
   await executeBatch(database, [
     ...events.map(event => buildEventUpsert(database, trip.id, event)),
     ...(await buildSegmentRecovery(dependencies, trip.id, lastActivityMs)),
-    ...incidents.map(incident => buildSegmentProtection(database, incident)),
+    buildTripProtectionUpdate(database, trip.id),
   ]);
 
   const videoEndMs = await findVideoEndMs(database, trip.id);
@@ -74,22 +76,49 @@ async function recoverTrip(
   });
 }
 
-export function createRecovery(dependencies: RecordingDependencies): Recovery {
+export function createRecovery(
+  dependencies: RecordingDependencies,
+  isTripActive: (tripId: string) => boolean,
+): Recovery {
   const { accountStorage, adapters, database } = dependencies;
   const { reportError } = adapters.crashReporter;
   const recoveredTripId = createObservable(
     accountStorage.getItem(RECOVERED_TRIP_KEY),
   );
+  let isStopped = false;
 
-  async function recoverUnfinishedTrips(): Promise<void> {
-    for (const trip of await listUnfinishedTrips(database)) {
+  async function attemptRecovery(
+    trip: Trip,
+    retryDelayMs: number,
+  ): Promise<void> {
+    if (isStopped) {
+      return;
+    }
+    try {
       // Stored first, so that a kill right after finalisation cannot lose the notice.
       accountStorage.setItem(RECOVERED_TRIP_KEY, trip.id);
       recoveredTripId.setValue(trip.id);
+      await recoverTrip(dependencies, trip);
+    } catch (error) {
+      reportError(error);
+      startTimeout(
+        adapters.clock,
+        () => attemptRecovery(trip, 2 * retryDelayMs),
+        retryDelayMs,
+      );
+    }
+  }
+
+  async function recoverUnfinishedTrips(): Promise<void> {
+    const trips = await listUnfinishedTrips(database);
+    if (trips.length > 0) {
       adapters.notifications
         .cancelNotification(STATUS_NOTIFICATION_ID)
         .catch(reportError);
-      await recoverTrip(dependencies, trip).catch(reportError);
+    }
+    await reconcileSegments(dependencies, isTripActive).catch(reportError);
+    for (const trip of trips) {
+      await attemptRecovery(trip, FIRST_RETRY_DELAY_MS);
     }
   }
 
@@ -104,9 +133,9 @@ export function createRecovery(dependencies: RecordingDependencies): Recovery {
       accountStorage.removeItem(RECOVERED_TRIP_KEY);
       recoveredTripId.setValue(null);
     },
-    async recoverTrips() {
-      await reconcileSegments(dependencies).catch(reportError);
-      await recoverUnfinishedTrips().catch(reportError);
+    recoverTrips: () => recoverUnfinishedTrips().catch(reportError),
+    stopRetries() {
+      isStopped = true;
     },
   };
 }

@@ -1,17 +1,23 @@
-import { executeBatch } from '../../../core/database/database';
+import { asyncNoop } from 'es-toolkit/function';
+
 import { createSerialQueue } from '../../../core/state/serial-queue';
 import type { RecordingDependencies } from '../interfaces/recording-dependencies.interface';
 import {
-  buildSegmentUpdate,
   listUnhashedSegments,
+  saveSha256,
 } from '../repositories/segment.repository';
 
-/** Slow work on closed segments. Jobs run one at a time, and neither rotation nor Stop waits for them. */
+/**
+ * Slow work on closed segments, for which neither rotation nor Stop waits. Eviction has its own
+ * queue, so that a backlog of hashing cannot let the disk fill.
+ */
 export interface SegmentMaintenance {
   scheduleEviction(currentTripId: string): void;
   /** Hashes every closed segment that has no SHA-256, so a later call retries a failure. */
   scheduleHashing(): void;
   waitUntilIdle(): Promise<void>;
+  /** Abandons hashing, which the next launch resumes, and resolves once eviction has finished. */
+  stopMaintenance(): Promise<void>;
 }
 
 export function createSegmentMaintenance({
@@ -19,29 +25,40 @@ export function createSegmentMaintenance({
   database,
   storage,
 }: RecordingDependencies): SegmentMaintenance {
-  const runSerially = createSerialQueue();
-
-  function scheduleJob(job: () => Promise<void>): void {
-    runSerially(job).catch(crashReporter.reportError);
-  }
-
-  async function hashSegment(id: string, localUri: string): Promise<void> {
-    const sha256 = await fileSystem.calculateSha256(localUri);
-    await executeBatch(database, [
-      buildSegmentUpdate(database, id, { sha256 }),
-    ]);
-  }
+  const runEviction = createSerialQueue();
+  const runHashing = createSerialQueue();
+  let isStopped = false;
 
   async function hashSegments(): Promise<void> {
-    for (const { id, localUri } of await listUnhashedSegments(database)) {
-      await hashSegment(id, localUri).catch(crashReporter.reportError);
+    const segments = isStopped ? [] : await listUnhashedSegments(database);
+    for (const segment of segments) {
+      const sha256 = await fileSystem
+        .calculateSha256(segment.localUri)
+        .catch(crashReporter.reportError);
+      if (isStopped) {
+        return;
+      }
+      if (sha256) {
+        await saveSha256(database, segment, sha256);
+      }
     }
   }
 
   return {
-    scheduleEviction: currentTripId =>
-      scheduleJob(() => storage.evictSegments(currentTripId)),
-    scheduleHashing: () => scheduleJob(hashSegments),
-    waitUntilIdle: () => runSerially(() => Promise.resolve()),
+    scheduleEviction(currentTripId) {
+      runEviction(() => storage.evictSegments(currentTripId)).catch(
+        crashReporter.reportError,
+      );
+    },
+    scheduleHashing() {
+      runHashing(hashSegments).catch(crashReporter.reportError);
+    },
+    async waitUntilIdle() {
+      await Promise.all([runEviction(asyncNoop), runHashing(asyncNoop)]);
+    },
+    stopMaintenance() {
+      isStopped = true;
+      return runEviction(asyncNoop);
+    },
   };
 }

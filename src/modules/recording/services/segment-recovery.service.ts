@@ -17,10 +17,11 @@ import { estimateDurationMs } from '../utils/segment-duration.util';
  * which the app is known to have run.
  */
 export async function buildSegmentRecovery(
-  { adapters: { fileSystem }, database, preferences }: RecordingDependencies,
+  { adapters, database, preferences }: RecordingDependencies,
   tripId: string,
   lastActivityMs: number,
 ): Promise<WriteStatement[]> {
+  const { crashReporter, fileSystem } = adapters;
   const { quality } = preferences.getPreferences();
   const deletes: WriteStatement[] = [];
   const writtenSegments: VideoSegment[] = [];
@@ -30,7 +31,9 @@ export async function buildSegmentRecovery(
     if (sizeBytes) {
       writtenSegments.push({ ...segment, sizeBytes });
     } else {
-      await fileSystem.deletePath(segment.localUri);
+      await fileSystem
+        .deletePath(segment.localUri)
+        .catch(crashReporter.reportError);
       deletes.push(buildSegmentDelete(database, segment.id));
     }
   }

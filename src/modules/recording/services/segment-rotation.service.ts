@@ -62,7 +62,7 @@ export function startSegmentRotation({
     const previous = current;
     current = writer;
     next = null;
-    await writer.startWriting(handleFinished);
+    await writer.startWriting(error => handleFinished(writer, error));
 
     segments.storeStart(writer.segment);
     await Promise.all([
@@ -79,8 +79,10 @@ export function startSegmentRotation({
     }
   }
 
-  function handleFinished(error?: Error): void {
-    if (error) {
+  function handleFinished({ segment }: SegmentWriter, error?: Error): void {
+    if (isStopped) {
+      trackWork(segments.storeLateFinish(segment));
+    } else if (error) {
       onFailure(error);
     } else {
       startNextIfReady();

@@ -1,5 +1,6 @@
 import { getTripDirectory } from '../../../core/files/directories';
 import { createId } from '../../../shared/utils/id.util';
+import { buildSegmentProtectionUpdate } from '../../trips/repositories/segment-protection.repository';
 import type { TripContext } from '../interfaces/trip-context.interface';
 import {
   buildSegmentDelete,
@@ -7,6 +8,9 @@ import {
   buildSegmentUpdate,
 } from '../repositories/segment.repository';
 import { formatSegmentFileName } from '../utils/segment-file-name.util';
+import { waitWithTimeout } from '../utils/timeout.util';
+
+const FILE_SIZE_TIMEOUT_MS = 5_000;
 
 /** A segment whose row has `fileStatus` `open`. Its writer keeps the mutable fields current. */
 export interface OpenSegment {
@@ -26,18 +30,18 @@ export interface SegmentStore {
   createSegment(plannedStartMs: number): Promise<OpenSegment>;
   storeStart(segment: OpenSegment): void;
   closeSegment(segment: OpenSegment): Promise<void>;
+  /** If `segment` was stored as damaged, stores it again: finishing changes its size and hash. */
+  storeLateFinish(segment: OpenSegment): Promise<void>;
   /** Drops the segments that are empty, or closed and shorter than `minDurationMs`. */
   closeAllSegments(minDurationMs: number): Promise<void>;
 }
 
-export function createSegmentStore(
-  context: TripContext,
-  isStartProtected: (startedAt: number) => boolean,
-): SegmentStore {
+export function createSegmentStore(context: TripContext): SegmentStore {
   const { database, maintenance, trip, writeQueue } = context;
-  const { camera, crashReporter, fileSystem } = context.adapters;
+  const { camera, clock, crashReporter, fileSystem } = context.adapters;
   const directory = getTripDirectory(context.accountDirectory, trip.id);
   const openSegments = new Set<OpenSegment>();
+  const damagedSegments = new Set<OpenSegment>();
   let nextIndex = 0;
   let lastKeptIndex = -1;
 
@@ -74,38 +78,45 @@ export function createSegmentStore(
 
   function storeStart({ id, startedAt }: OpenSegment): void {
     writeQueue.enqueue(
-      buildSegmentUpdate(database, id, {
-        startedAt,
-        protected: isStartProtected(startedAt),
-      }),
+      buildSegmentUpdate(database, id, { startedAt }),
+      buildSegmentProtectionUpdate(database, id),
     );
   }
 
   async function readSizeBytes(segment: OpenSegment): Promise<number> {
     try {
-      return (await fileSystem.getFileSize(segment.localUri)) ?? 0;
+      const sizeBytes = await waitWithTimeout(
+        fileSystem.getFileSize(segment.localUri),
+        { clock, timeoutMs: FILE_SIZE_TIMEOUT_MS, name: 'getFileSize' },
+      );
+      return sizeBytes ?? 0;
     } catch (error) {
       crashReporter.reportError(error);
       return segment.recordedBytes;
     }
   }
 
-  async function dropSegment({ id, localUri }: OpenSegment): Promise<void> {
-    await fileSystem.deletePath(localUri).catch(crashReporter.reportError);
+  function dropSegment({ id, localUri }: OpenSegment): void {
+    // Not awaited: the next launch reconciles a file that remains.
+    fileSystem.deletePath(localUri).catch(crashReporter.reportError);
     writeQueue.enqueue(buildSegmentDelete(database, id));
   }
 
-  async function closeSegment(
+  async function storeEnd(
     segment: OpenSegment,
-    minDurationMs = 0,
+    minDurationMs: number,
   ): Promise<void> {
-    if (!openSegments.delete(segment)) {
-      return;
-    }
+    const wasFileClosed = segment.isFileClosed;
     const sizeBytes = await readSizeBytes(segment);
     const { id, durationMs, isFileClosed } = segment;
+    if (isFileClosed !== wasFileClosed) {
+      return storeEnd(segment, minDurationMs);
+    }
     if (sizeBytes === 0 || (isFileClosed && durationMs < minDurationMs)) {
       return dropSegment(segment);
+    }
+    if (!isFileClosed) {
+      damagedSegments.add(segment);
     }
     lastKeptIndex = Math.max(lastKeptIndex, segment.index);
     writeQueue.enqueue(
@@ -114,12 +125,28 @@ export function createSegmentStore(
         // A duration of 0 would mean "unknown".
         durationMs: Math.max(1, durationMs),
         fileStatus: isFileClosed ? 'closed' : 'damaged',
+        sha256: null,
       }),
     );
     // Eviction must not run while a write that protects segments is still queued.
     if (await writeQueue.flush()) {
       maintenance.scheduleEviction(trip.id);
       maintenance.scheduleHashing();
+    }
+  }
+
+  async function closeSegment(
+    segment: OpenSegment,
+    minDurationMs = 0,
+  ): Promise<void> {
+    if (openSegments.delete(segment)) {
+      await storeEnd(segment, minDurationMs);
+    }
+  }
+
+  async function storeLateFinish(segment: OpenSegment): Promise<void> {
+    if (damagedSegments.delete(segment)) {
+      await storeEnd(segment, 0);
     }
   }
 
@@ -130,5 +157,11 @@ export function createSegmentStore(
     nextIndex = lastKeptIndex + 1;
   }
 
-  return { createSegment, storeStart, closeSegment, closeAllSegments };
+  return {
+    createSegment,
+    storeStart,
+    closeSegment,
+    storeLateFinish,
+    closeAllSegments,
+  };
 }

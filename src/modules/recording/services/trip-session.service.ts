@@ -69,7 +69,7 @@ export function startTripSession(
     onImpact: impact => handleIncident({ ...impact, source: 'impact' }),
   });
   const video = createVideoSupervisor(context, {
-    segments: createSegmentStore(context, incidents.isStartProtected),
+    segments: createSegmentStore(context),
     onChange: superviseTrip,
   });
 

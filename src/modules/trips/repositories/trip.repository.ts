@@ -19,7 +19,7 @@ export interface TripRepository {
   findTripDetail(tripId: string): Promise<TripDetail | null>;
   /** Rejects if the trip does not exist. */
   getTripDetail(tripId: string): Promise<TripDetail>;
-  deleteTrip(tripId: string): Promise<void>;
+  buildTripDelete(tripId: string): WriteStatement;
   buildTripUpdate(tripId: string, changes: TripChanges): WriteStatement;
   buildEventUpdate(
     eventId: string,
@@ -71,9 +71,8 @@ export function createTripRepository(database: Database): TripRepository {
       }
       return detail;
     },
-    async deleteTrip(tripId) {
-      await database.delete(trips).where(eq(trips.id, tripId));
-    },
+    buildTripDelete: tripId =>
+      database.delete(trips).where(eq(trips.id, tripId)),
     buildTripUpdate: (tripId, changes) =>
       database.update(trips).set(changes).where(eq(trips.id, tripId)),
     buildEventUpdate: (eventId, changes) =>

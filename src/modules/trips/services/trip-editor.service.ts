@@ -10,8 +10,11 @@ import { calculateScore } from '../../scoring';
 import type { VehicleServices } from '../../vehicles/vehicles.services';
 import type { TripDetail } from '../interfaces/trip.interface';
 import type { NoteDraftRepository } from '../repositories/note-draft.repository';
+import {
+  buildTripProtectionUpdate,
+  buildWindowProtectionUpdate,
+} from '../repositories/segment-protection.repository';
 import type { TripRepository } from '../repositories/trip.repository';
-import { isSegmentProtectedByIncidents } from '../utils/incident-window.util';
 import { countNoteCharacters, MAX_NOTE_LENGTH } from '../utils/note.util';
 
 interface TripEditorDependencies {
@@ -77,6 +80,18 @@ export function createTripEditor({
     });
   }
 
+  function buildProtectionUpdates({
+    trip,
+    incidents,
+  }: TripDetail): WriteStatement[] {
+    return [
+      buildTripProtectionUpdate(database, trip.id),
+      ...incidents.map(({ timestampMs }) =>
+        buildWindowProtectionUpdate(database, timestampMs),
+      ),
+    ];
+  }
+
   return {
     async saveNote(tripId, note) {
       if (countNoteCharacters(note) > MAX_NOTE_LENGTH) {
@@ -96,27 +111,12 @@ export function createTripEditor({
       ]),
 
     setIncidentProtected: (tripId, incidentId, isProtected) =>
-      editTrip(tripId, ({ incidents, segments }) => {
-        const updatedIncidents = incidents.map(incident =>
-          incident.id === incidentId
-            ? { ...incident, protected: isProtected }
-            : incident,
-        );
-        const changedSegments = segments.filter(
-          segment =>
-            segment.protected !== isProtected &&
-            isSegmentProtectedByIncidents(segment, updatedIncidents) ===
-              isProtected,
-        );
-        return [
-          tripRepository.buildIncidentUpdate(incidentId, {
-            protected: isProtected,
-          }),
-          ...changedSegments.map(({ id }) =>
-            tripRepository.buildSegmentUpdate(id, { protected: isProtected }),
-          ),
-        ];
-      }),
+      editTrip(tripId, detail => [
+        tripRepository.buildIncidentUpdate(incidentId, {
+          protected: isProtected,
+        }),
+        ...buildProtectionUpdates(detail),
+      ]),
 
     setEventDismissed: (tripId, eventId, isDismissed) =>
       editTrip(tripId, ({ trip, events }) => {
@@ -145,12 +145,16 @@ export function createTripEditor({
       ]),
 
     async deleteTrip(tripId) {
-      await getFinishedTrip(tripId);
-      // The files go first: the next launch repairs a row without a file, but keeps a file without a row.
-      await adapters.fileSystem.deletePath(
-        getTripDirectory(accountDirectory, tripId),
-      );
-      await tripRepository.deleteTrip(tripId);
+      await editTrip(tripId, async detail => {
+        // The files go first: the next launch repairs a row without a file, but keeps a file without a row.
+        await adapters.fileSystem.deletePath(
+          getTripDirectory(accountDirectory, tripId),
+        );
+        return [
+          tripRepository.buildTripDelete(tripId),
+          ...buildProtectionUpdates(detail),
+        ];
+      });
       noteDrafts.deleteDraft(tripId);
     },
   };

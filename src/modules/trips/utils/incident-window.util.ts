@@ -29,7 +29,6 @@ export function isSegmentInIncidentWindow(
   return segment.startedAt < endMs && getSegmentEndMs(segment) > startMs;
 }
 
-/** Returns the value of `video_segments.protected`, given all incidents of the segment's trip. */
 export function isSegmentProtectedByIncidents(
   segment: SegmentTiming,
   incidents: readonly Pick<Incident, 'timestampMs' | 'protected'>[],

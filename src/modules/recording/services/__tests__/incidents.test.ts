@@ -126,3 +126,31 @@ describe('an impact', () => {
     ]);
   });
 });
+
+describe("an incident's window", () => {
+  it('protects the end of the previous trip', async () => {
+    const app = await startTestRecording();
+    await app.adapters.clock.advanceTime(130_000);
+    await app.recorder.stopTrip();
+    await app.startTrip();
+    await app.adapters.clock.advanceTime(55_000);
+
+    await app.emitCollision();
+    await app.recorder.stopTrip();
+
+    expect(await listProtectedIndexes(app)).toEqual([1, 2, 0]);
+  });
+
+  it('protects the start of a trip that follows a kill', async () => {
+    const killedApp = await startTestRecording();
+    await killedApp.driveFor(20);
+    await killedApp.emitCollision();
+    const app = await killedApp.relaunchApp();
+
+    await app.startTrip();
+    await app.adapters.clock.advanceTime(70_000);
+    await app.recorder.stopTrip();
+
+    expect(await listProtectedIndexes(app)).toEqual([0, 0]);
+  });
+});

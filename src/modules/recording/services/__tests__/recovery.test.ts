@@ -16,6 +16,13 @@ async function killAfterDrive() {
   return app.relaunchApp();
 }
 
+/** Returns the next launch, before `prepareRecording`. */
+async function launchAfterKill() {
+  const app = await startTestRecording();
+  await app.driveFor(5);
+  return createTestRecording(createRelaunchedAdapters(app.adapters));
+}
+
 async function recordShortTrip() {
   const app = await startTestRecording();
   await app.driveFor(4);
@@ -80,11 +87,7 @@ describe('recovery after a kill', () => {
   });
 
   it('opens the app when recovery cannot write, and recovers at the next launch', async () => {
-    const app = await startTestRecording();
-    await app.driveFor(5);
-    const failingLaunch = await createTestRecording(
-      createRelaunchedAdapters(app.adapters),
-    );
+    const failingLaunch = await launchAfterKill();
     jest
       .spyOn(failingLaunch.sqlDriver, 'executeBatch')
       .mockRejectedValue(new Error('SQLITE_FULL'));
@@ -94,6 +97,46 @@ describe('recovery after a kill', () => {
     const nextLaunch = await failingLaunch.relaunchApp();
 
     expect((await nextLaunch.getLatestTrip()).state).toBe('interrupted');
+  });
+
+  it('recovers without another launch once writes succeed, and leaves a new trip running', async () => {
+    const app = await launchAfterKill();
+    jest
+      .spyOn(app.sqlDriver, 'executeBatch')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await app.prepareRecording();
+    await app.adapters.clock.advanceTime(1_000);
+
+    await app.startTrip();
+    await app.driveFor(10);
+
+    expect((await app.recovery.findRecoveredTrip())?.durationS).toBe(5);
+    expect((await app.getLatestTrip()).state).toBe('recording');
+  });
+
+  it.each(['deletePath', 'listDirectory'] as const)(
+    'finalises the trip although %s fails',
+    async methodName => {
+      const app = await launchAfterKill();
+      jest
+        .spyOn(app.adapters.fileSystem, methodName)
+        .mockRejectedValue(new Error('EIO'));
+
+      await app.prepareRecording();
+
+      expect((await app.getLatestTrip()).state).toBe('interrupted');
+    },
+  );
+
+  it('opens the app after 3 s when a file call never settles', async () => {
+    const app = await launchAfterKill();
+    app.adapters.fileSystem.listDirectory = () => new Promise(() => {});
+    const onPrepared = jest.fn();
+
+    app.prepareRecording().then(onPrepared);
+    await app.adapters.clock.advanceTime(3_000);
+
+    expect(onPrepared).toHaveBeenCalled();
   });
 });
 

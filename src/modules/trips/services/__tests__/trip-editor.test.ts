@@ -1,6 +1,8 @@
 import { eq } from 'drizzle-orm';
 
+import { insertSegment } from '../../../../../test/factories/segment.factory';
 import { getTripTimeMs } from '../../../../../test/factories/timeline.factory';
+import { insertTrip } from '../../../../../test/factories/trip.factory';
 import { insertVehicle } from '../../../../../test/factories/vehicle.factory';
 import { createRecordedTrip } from '../../../../../test/support/recorded-trip';
 import {
@@ -9,6 +11,7 @@ import {
   odometerEntries,
   trackPoints,
   trips,
+  type VideoSegment,
   videoSegments,
 } from '../../../../core/database/schema';
 
@@ -127,6 +130,54 @@ describe('setIncidentProtected', () => {
       true,
       false,
     ]);
+  });
+});
+
+describe('an incident whose window reaches into another trip', () => {
+  async function createAdjacentTrips(segmentValues: Partial<VideoSegment>) {
+    const context = await createRecordedTrip({
+      incidents: [{ timestampMs: getTripTimeMs(10) }],
+    });
+    const { id: otherTripId } = await insertTrip(context.database);
+    await insertSegment(context, {
+      tripId: otherTripId,
+      startedAt: getTripTimeMs(-70),
+      ...segmentValues,
+    });
+    return {
+      ...context,
+      incidentId: context.detail.incidents[0].id,
+      getOtherSegment: async () =>
+        (await context.tripRepository.getTripDetail(otherTripId)).segments[0],
+    };
+  }
+
+  it("releases that trip's segment when it is unprotected", async () => {
+    const { getOtherSegment, incidentId, tripEditor, tripId } =
+      await createAdjacentTrips({ protected: true });
+
+    await tripEditor.setIncidentProtected(tripId, incidentId, false);
+
+    expect((await getOtherSegment()).protected).toBe(false);
+  });
+
+  it("releases that trip's segment when its own trip is deleted", async () => {
+    const { getOtherSegment, tripEditor, tripId } = await createAdjacentTrips({
+      protected: true,
+    });
+
+    await tripEditor.deleteTrip(tripId);
+
+    expect((await getOtherSegment()).protected).toBe(false);
+  });
+
+  it('does not protect what another phone recorded at the same time', async () => {
+    const { getOtherSegment, incidentId, tripEditor, tripId } =
+      await createAdjacentTrips({ localUri: null });
+
+    await tripEditor.setIncidentProtected(tripId, incidentId, true);
+
+    expect((await getOtherSegment()).protected).toBe(false);
   });
 });
 

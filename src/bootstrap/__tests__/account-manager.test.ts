@@ -1,0 +1,45 @@
+import { insertSegment } from '../../../test/factories/segment.factory';
+import { insertTrip } from '../../../test/factories/trip.factory';
+import { launchSignedIn, USER_ID } from '../../../test/support/auth-services';
+import { getAccountDirectory } from '../../core/files/directories';
+import { createAccountManager } from '../account-manager';
+
+async function launchOffline() {
+  const { adapters, ...auth } = await launchSignedIn();
+  adapters.network.connectionType.setValue('offline');
+  const manager = createAccountManager(adapters);
+  return {
+    adapters,
+    closeAccount: manager.closeAccount,
+    openAccount: () => manager.openAccount(USER_ID, auth),
+  };
+}
+
+it('deletes at launch the temporary files of an export that was killed', async () => {
+  const { adapters, closeAccount, openAccount } = await launchOffline();
+  await adapters.fileSystem.seedFile(
+    `${getAccountDirectory(USER_ID)}/exports/killed/clip-1.mp4`,
+    30e6,
+  );
+
+  await openAccount();
+  await adapters.clock.advanceTime(0);
+  await closeAccount();
+
+  expect(adapters.fileSystem.listFiles()).toEqual([]);
+});
+
+it('closes the account without waiting for segments to be hashed', async () => {
+  const { adapters, closeAccount, openAccount } = await launchOffline();
+  const account = await openAccount();
+  const { id: tripId } = await insertTrip(account.database);
+  await insertSegment({ ...account, adapters }, { tripId, sha256: null });
+  adapters.fileSystem.calculateSha256 = () => new Promise(() => {});
+  await account.recording.prepareRecording();
+  const closeConnection = jest.spyOn(account.sqlDriver, 'closeConnection');
+
+  closeAccount();
+  await adapters.clock.advanceTime(0);
+
+  expect(closeConnection).toHaveBeenCalled();
+});

@@ -59,6 +59,7 @@ def load_config() -> dict[str, Any]:
         "MAIL_SERVER": env.str("MAIL_SERVER", "127.0.0.1"),
         "MAIL_PORT": env.int("MAIL_PORT", 25),
         "MAIL_USE_TLS": env.bool("MAIL_USE_TLS", False),
+        "MAIL_USE_SSL": env.bool("MAIL_USE_SSL", False),
         "MAIL_USERNAME": env.str("MAIL_USERNAME", None),
         "MAIL_PASSWORD": env.str("MAIL_PASSWORD", None),
         "MAIL_DEFAULT_SENDER": env.str("MAIL_DEFAULT_SENDER", "Clearmile <no-reply@localhost>"),

@@ -1,9 +1,30 @@
-from smtplib import SMTPRecipientsRefused
+import ssl
+from smtplib import SMTP, SMTP_SSL, SMTPRecipientsRefused
 
-from flask_mail import Message
+from flask import current_app
+from flask_mail import Connection, Message
 
-from clearmile.extensions import mail
 from clearmile.task_queue import celery_app, enqueue_task
+
+SMTP_TIMEOUT_S = 30
+
+
+class VerifiedConnection(Connection):
+    """Flask-Mail's own connection accepts any certificate and has no timeout."""
+
+    def configure_host(self) -> SMTP:
+        settings = self.mail
+        context = ssl.create_default_context()
+        host = (
+            SMTP_SSL(settings.server, settings.port, timeout=SMTP_TIMEOUT_S, context=context)
+            if settings.use_ssl
+            else SMTP(settings.server, settings.port, timeout=SMTP_TIMEOUT_S)
+        )
+        if settings.use_tls:
+            host.starttls(context=context)
+        if settings.username and settings.password:
+            host.login(settings.username, settings.password)
+        return host
 
 
 @celery_app.task(
@@ -11,11 +32,10 @@ from clearmile.task_queue import celery_app, enqueue_task
     dont_autoretry_for=(SMTPRecipientsRefused,),
     retry_backoff=5,
     max_retries=8,
-    # Flask-Mail opens its SMTP connection without a timeout.
-    time_limit=60,
 )
 def send_mail(recipient: str, subject: str, body: str) -> None:
-    mail.send(Message(recipients=[recipient], subject=subject, body=body))
+    with VerifiedConnection(current_app.extensions["mail"]) as connection:
+        connection.send(Message(recipients=[recipient], subject=subject, body=body))
 
 
 def queue_mail(*, recipient: str, subject: str, body: str) -> bool:

@@ -83,8 +83,11 @@ def outbox(app):
 
 
 @pytest.fixture
-def unreachable_broker(monkeypatch):
-    monkeypatch.setattr(AppContextTask, "apply_async", Mock(side_effect=OperationalError))
+def unreachable_broker():
+    """Fails every attempt to queue a task, until its `undo` method is called."""
+    with pytest.MonkeyPatch.context() as patch:
+        patch.setattr(AppContextTask, "apply_async", Mock(side_effect=OperationalError))
+        yield patch
 
 
 @pytest.fixture

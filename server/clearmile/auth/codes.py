@@ -72,7 +72,18 @@ def send_code(user: User, purpose: CodePurpose) -> None:
             attempt_count=0,
         )
     )
+    if purpose == CodePurpose.EMAIL_VERIFICATION:
+        user.is_mail_deferred = False
     db.session.commit()
+
+
+def send_or_defer_verification_code(user: User) -> None:
+    """Leave the mail to a beat task if Redis is unreachable."""
+    try:
+        send_code(user, CodePurpose.EMAIL_VERIFICATION)
+    except MailUnavailableError:
+        user.is_mail_deferred = True
+        db.session.commit()
 
 
 def consume_code(user: User, purpose: CodePurpose, code: str) -> None:

@@ -16,6 +16,8 @@ class User(Model):
     display_name: Mapped[str]
     password_hash: Mapped[str]
     is_email_verified: Mapped[bool] = mapped_column(default=False)
+    # True while the verification code of a sign-up waits for Redis to return.
+    is_mail_deferred: Mapped[bool] = mapped_column(default=False, index=True)
     created_at: Mapped[int] = mapped_column(default=get_now_ms)
     deletion_requested_at: Mapped[int | None] = mapped_column(index=True)
 

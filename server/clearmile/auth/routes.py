@@ -1,9 +1,6 @@
-from contextlib import suppress
-
 from flask_jwt_extended import current_user, jwt_required
 
-from clearmile.auth.codes import MailUnavailableError, send_code
-from clearmile.auth.models import CodePurpose
+from clearmile.auth.codes import send_or_defer_verification_code
 from clearmile.auth.rate_limits import (
     limit_attempts_per_address,
     limit_mail_per_address,
@@ -44,9 +41,7 @@ blueprint = Blueprint("auth", __name__, url_prefix="/auth")
 def register_user(registration: dict[str, str]) -> SessionGrant:
     """Create an account, mail its verification code and sign in."""
     user = create_user(**registration)
-    # The account works unverified, and its owner can ask for another code later.
-    with suppress(MailUnavailableError):
-        send_code(user, CodePurpose.EMAIL_VERIFICATION)
+    send_or_defer_verification_code(user)
     return start_session(user)
 
 

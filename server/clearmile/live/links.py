@@ -96,8 +96,9 @@ def create_pending_link(driver: User, viewer_email: str) -> ViewerLink:
 
 
 def queue_invitation_mail(link: ViewerLink) -> bool:
+    """Return False if Redis is unreachable. A beat task then sends the mail later."""
     single_line_name = " ".join(link.driver.display_name.split())
-    return queue_mail(
+    is_queued = queue_mail(
         recipient=link.viewer_email,
         subject=f"{single_line_name} invited you to watch their drives on Clearmile",
         body=INVITATION_BODY.format(
@@ -106,6 +107,9 @@ def queue_invitation_mail(link: ViewerLink) -> bool:
             viewer_email=link.viewer_email,
         ),
     )
+    link.is_mail_deferred = not is_queued
+    db.session.commit()
+    return is_queued
 
 
 def accept_link(link_id: UUID, viewer: User) -> None:

@@ -36,6 +36,8 @@ class ViewerLink(Model):
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
     state: Mapped[LinkState] = mapped_column(default=LinkState.PENDING)
+    # True while the invitation mail waits for Redis to return.
+    is_mail_deferred: Mapped[bool] = mapped_column(default=False, index=True)
     created_at: Mapped[int] = mapped_column(default=get_now_ms)
 
     driver: Mapped[User] = relationship(foreign_keys=driver_id)

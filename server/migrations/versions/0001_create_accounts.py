@@ -15,6 +15,7 @@ def upgrade() -> None:
         sa.Column("display_name", sa.String(), nullable=False),
         sa.Column("password_hash", sa.String(), nullable=False),
         sa.Column("is_email_verified", sa.Boolean(), nullable=False),
+        sa.Column("is_mail_deferred", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.Integer(), nullable=False),
         sa.Column("deletion_requested_at", sa.Integer(), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
@@ -23,6 +24,9 @@ def upgrade() -> None:
     with op.batch_alter_table("users", schema=None) as batch_op:
         batch_op.create_index(
             batch_op.f("ix_users_deletion_requested_at"), ["deletion_requested_at"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_users_is_mail_deferred"), ["is_mail_deferred"], unique=False
         )
 
     op.create_table(
@@ -66,6 +70,7 @@ def downgrade() -> None:
 
     op.drop_table("auth_sessions")
     with op.batch_alter_table("users", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_users_is_mail_deferred"))
         batch_op.drop_index(batch_op.f("ix_users_deletion_requested_at"))
 
     op.drop_table("users")

@@ -44,6 +44,7 @@ def upgrade() -> None:
         sa.Column(
             "state", sa.Enum("PENDING", "ACCEPTED", "REVOKED", name="linkstate"), nullable=False
         ),
+        sa.Column("is_mail_deferred", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.Integer(), nullable=False),
         sa.ForeignKeyConstraint(
             ["driver_id"],
@@ -62,6 +63,9 @@ def upgrade() -> None:
     with op.batch_alter_table("viewer_links", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_viewer_links_driver_id"), ["driver_id"], unique=False)
         batch_op.create_index(
+            batch_op.f("ix_viewer_links_is_mail_deferred"), ["is_mail_deferred"], unique=False
+        )
+        batch_op.create_index(
             "ix_viewer_links_unrevoked",
             ["driver_id", "viewer_email"],
             unique=True,
@@ -78,6 +82,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_viewer_links_viewer_id"))
         batch_op.drop_index(batch_op.f("ix_viewer_links_viewer_email"))
         batch_op.drop_index("ix_viewer_links_unrevoked", sqlite_where=sa.text("state != 'REVOKED'"))
+        batch_op.drop_index(batch_op.f("ix_viewer_links_is_mail_deferred"))
         batch_op.drop_index(batch_op.f("ix_viewer_links_driver_id"))
 
     op.drop_table("viewer_links")

@@ -32,9 +32,8 @@ def test_driver_name_stays_text_in_the_invitation_mail(api, outbox):
     assert (message.html, message.send_to) == (None, {"family@example.com"})
 
 
-def test_invitation_is_kept_when_its_mail_cannot_be_queued(api, driver, monkeypatch):
-    monkeypatch.setattr(links, "queue_mail", lambda **_arguments: False)
-
+@pytest.mark.usefixtures("unreachable_broker")
+def test_invitation_is_kept_when_its_mail_cannot_be_queued(api, driver):
     response = api.invite_viewer(driver, "family@example.com")
 
     assert (response.status_code, response.json["isMailQueued"]) == (201, False)

@@ -105,8 +105,6 @@ export function createFakeFileSystem({
         readFile(path).bytes,
       ),
     calculateSha256: async path => hashFile(readFile(path)),
-    copyFile: async (sourcePath, targetPath) =>
-      setEntry(targetPath, readFile(sourcePath)),
     listFiles: () =>
       [...entries.keys()]
         .filter(path => entries.get(path) !== 'directory')

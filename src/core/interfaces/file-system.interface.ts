@@ -13,7 +13,6 @@ export interface FileSystem {
   calculateSha256(path: string): Promise<string>;
   /** Writes UTF-8 into an existing directory. */
   writeTextFile(path: string, content: string): Promise<void>;
-  copyFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Deletes a file, or a directory with its contents. A missing path is not an error. */
   deletePath(path: string): Promise<void>;
 }

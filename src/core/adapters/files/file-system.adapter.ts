@@ -46,9 +46,6 @@ export function createFileSystem(crashReporter: CrashReporter): FileSystem {
       (await hasPath(path)) ? (await fs.stat(resolvePath(path))).size : null,
     calculateSha256: path => fs.hash(resolvePath(path), 'sha256'),
     writeTextFile,
-    async copyFile(sourcePath, targetPath) {
-      await fs.cp(resolvePath(sourcePath), resolvePath(targetPath));
-    },
     deletePath: path => deleteAbsolutePath(resolvePath(path)),
   };
 }

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -6,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 
+import { SheetProvider } from '../shared/components';
 import { useTheme } from '../shared/theme';
 
 /** Sheets render at their provider, so it sits below the navigation and account contexts. */
@@ -29,7 +29,7 @@ export function NavigationRoot({ children }: PropsWithChildren): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      <SheetProvider>{children}</SheetProvider>
     </NavigationContainer>
   );
 }

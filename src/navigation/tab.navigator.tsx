@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { HistoryScreen } from '../modules/history/screens/history/history.screen';
@@ -10,11 +11,12 @@ import { HomeScreen } from '../modules/home/screens/home/home.screen';
 import { LiveScreen } from '../modules/live/screens/live/live.screen';
 import { ReportsScreen } from '../modules/reports/screens/reports/reports.screen';
 import { SettingsScreen } from '../modules/settings/screens/settings/settings.screen';
-import { Icon, type IconName } from '../shared/components';
-import { useTheme } from '../shared/theme';
+import { AppText, Icon, type IconName } from '../shared/components';
 import type { TabParamList } from './types';
 
 const TAB_BAR_HEIGHT = 58;
+/** At a larger scale "Settings" does not fit a fifth of a 320 pt screen. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -33,16 +35,34 @@ function createIconOptions(
   };
 }
 
+function renderTabLabel({
+  focused,
+  children,
+}: {
+  focused: boolean;
+  children: string;
+}): ReactElement {
+  return (
+    <AppText
+      variant="label"
+      color={focused ? 'primary' : 'textMuted'}
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      numberOfLines={1}
+      style={styles.label}
+    >
+      {children}
+    </AppText>
+  );
+}
+
 export function TabNavigator(): ReactElement {
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
-        tabBarInactiveTintColor: colors.textMuted,
+        tabBarLabel: renderTabLabel,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontSize: 12, lineHeight: 16 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 3 },
       }}
     >
@@ -74,3 +94,5 @@ export function TabNavigator(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+const styles = StyleSheet.create({ label: { fontSize: 12, lineHeight: 16 } });

@@ -78,7 +78,7 @@ test('"delete video only" names what is lost and keeps protected clips by defaul
   );
   await phone.pressButton('Delete video');
 
-  await expect(page.getByText(/30 MB · protected$/)).toBeVisible();
+  await expect(page.getByText(/30\sMB · protected$/)).toBeVisible();
   expect(await phone.controls.listFiles()).toEqual([
     expect.stringContaining(videoSegments[1].id),
   ]);

@@ -120,7 +120,7 @@ test('a tap outside the reading sheet asks before discarding typed text', async 
   await phone.pressButton('Add a reading');
   await getField(page, 'Odometer').fill('50100');
 
-  await page.getByRole('button', { name: 'Back' }).click({ force: true });
+  await page.mouse.click(1, 1);
 
   await expect(
     page.getByRole('dialog', { name: 'Discard changes?' }),

@@ -45,3 +45,5 @@ export { ConfirmSheet } from './sheets/confirm-sheet.component';
 export { DiscardChangesGuard } from './sheets/discard-changes.component';
 export { FormSheet } from './sheets/form-sheet.component';
 export { Sheet } from './sheets/sheet.component';
+export { SheetProvider } from './sheets/sheet-provider.component';
+export { ScreenList } from './layout/screen-list.component';

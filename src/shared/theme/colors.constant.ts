@@ -79,3 +79,14 @@ export const LIGHT_TINT_TEXT_COLORS = {
 
 /** An accent colour token that also has a tint. */
 export type Tone = keyof typeof LIGHT_TINT_TEXT_COLORS;
+
+/** An area as large as a banner looks grey when an 11% tint lies over the slate background. */
+export const LIGHT_BANNER_COLORS: Record<Tone, string> = {
+  primary: '#EAF6FD',
+  success: '#F0FDF4',
+  warning: '#FFF6E5',
+  danger: '#FEF2F2',
+  speeding: '#F5F3FF',
+  phoneMotion: '#F0FDFA',
+  neutral: '#F1F5F9',
+};

@@ -3,6 +3,7 @@ import { mapValues } from 'es-toolkit/object';
 import {
   type Colors,
   DARK_COLORS,
+  LIGHT_BANNER_COLORS,
   LIGHT_COLORS,
   LIGHT_TINT_TEXT_COLORS,
   type Tone,
@@ -10,6 +11,7 @@ import {
 
 interface Tint {
   background: string;
+  bannerBackground: string;
   border: string;
   text: string;
 }
@@ -26,6 +28,9 @@ const HEX_ALPHA_30_PERCENT = '4D';
 function createTheme(colors: Colors, isDark: boolean): Theme {
   const tints = mapValues(LIGHT_TINT_TEXT_COLORS, (lightTextColor, tone) => ({
     background: colors[tone] + HEX_ALPHA_11_PERCENT,
+    bannerBackground: isDark
+      ? colors[tone] + HEX_ALPHA_11_PERCENT
+      : LIGHT_BANNER_COLORS[tone],
     border: colors[tone] + HEX_ALPHA_30_PERCENT,
     text: isDark ? colors[tone] : lightTextColor,
   }));

@@ -33,9 +33,12 @@ export function DrivingScoreCard({
       <ScoreRing score={score} size={isNarrow ? 68 : 88} />
       <View style={styles.texts}>
         <AppText variant="caption">
-          Driving score · last {CURRENT_SCORE_DAY_COUNT} days
+          {`Driving score · ${isNarrow ? '' : 'last '}${CURRENT_SCORE_DAY_COUNT} days`}
         </AppText>
-        <AppText variant="heading" style={styles.headline}>
+        <AppText
+          variant="heading"
+          style={[styles.headline, isNarrow && styles.narrowHeadline]}
+        >
           {score === null ? 'No score yet' : getScoreHeadlines(score).driver}
         </AppText>
         {score === null ? (
@@ -53,4 +56,5 @@ const styles = StyleSheet.create({
   narrowCard: { gap: SPACING.gap, paddingRight: 4 },
   texts: { flex: 1 },
   headline: { marginBottom: 4 },
+  narrowHeadline: { fontSize: 20 },
 });

@@ -43,6 +43,7 @@ export function ExportSheet({
           title={`Evidence for ${formatClockTimeWithSeconds(playheadMs, trip.utcOffsetMin)}`}
           subtitle="The clips around this moment, the route and a summary for an insurer"
           trailing={pendingRequest?.kind === 'evidence' && spinner}
+          hasChevron
           onPress={() => startExport({ kind: 'evidence', moment })}
         />
         {segment && isSegmentAvailable(segment) ? (
@@ -51,6 +52,7 @@ export function ExportSheet({
             title="Current clip"
             subtitle={`Clip ${segment.ordinal}, original file · ${formatter.formatBytes(segment.segment.sizeBytes)}`}
             trailing={pendingRequest?.kind === 'segment' && spinner}
+            hasChevron
             onPress={() => startExport({ kind: 'segment', segment })}
           />
         ) : (
@@ -69,6 +71,7 @@ export function ExportSheet({
           }
           isDisabled={!hasRoute}
           trailing={pendingRequest?.kind === 'route' && spinner}
+          hasChevron={hasRoute}
           onPress={() => startExport({ kind: 'route' })}
         />
       </ListCard>

@@ -33,11 +33,13 @@ export function TripDetailsSection({
     icon: IconName,
     tripEnd: TripEnd,
   ): ReactElement {
+    const isUnnamed = tripEnd.label === null && tripEnd.position !== null;
     return (
       <SettingRow
         icon={icon}
         label={label}
-        value={formatTripEnd(tripEnd)}
+        description={isUnnamed ? formatTripEnd(tripEnd) : undefined}
+        value={isUnnamed ? 'Add a name' : formatTripEnd(tripEnd)}
         onPress={
           tripEnd.position
             ? () => setPositionToName(tripEnd.position)

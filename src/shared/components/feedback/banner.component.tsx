@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SIZE, SPACING, type Tone, useTheme } from '../../theme';
+import { RADIUS, SIZE, type Tone, useTheme } from '../../theme';
 import { AppText } from '../base/app-text.component';
 import { Icon, type IconName } from '../base/icon.component';
 import { Touchable } from '../base/touchable.component';
@@ -31,16 +31,19 @@ export function Banner({
     <>
       <Icon name={icon} color={tone} />
       <View style={styles.texts}>
-        <AppText variant="label" style={{ color: tint.text }}>
+        <AppText variant="label" style={[styles.message, { color: tint.text }]}>
           {message}
         </AppText>
         {actionLabel ? (
-          <AppText
-            variant="label"
-            style={[styles.actionLabel, { color: tint.text }]}
-          >
-            {actionLabel}
-          </AppText>
+          <View style={styles.action}>
+            <AppText
+              variant="label"
+              style={[styles.actionLabel, { color: tint.text }]}
+            >
+              {actionLabel}
+            </AppText>
+            <Icon name="arrow-forward" size={14} color={tone} />
+          </View>
         ) : null}
       </View>
     </>
@@ -51,7 +54,7 @@ export function Banner({
       aria-live="polite"
       style={[
         styles.banner,
-        { backgroundColor: tint.background, borderColor: tint.border },
+        { backgroundColor: tint.bannerBackground, borderColor: tint.border },
       ]}
     >
       {onPress ? (
@@ -91,8 +94,10 @@ const styles = StyleSheet.create({
     gap: 10,
     minHeight: SIZE.touchTarget,
     paddingHorizontal: 14,
-    paddingVertical: SPACING.small,
+    paddingVertical: 10,
   },
-  texts: { flex: 1, gap: 2 },
-  actionLabel: { fontWeight: '800', textDecorationLine: 'underline' },
+  texts: { flex: 1, gap: 4 },
+  message: { fontWeight: '500' },
+  action: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  actionLabel: { flexShrink: 1, fontSize: 14, fontWeight: '800' },
 });

@@ -1,12 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  type AccessibilityProps,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 
+import { useHasWidthForIcons } from '../../hooks/use-has-width-for-icons.hook';
 import { SIZE, SPACING, type Tone } from '../../theme';
+import { attachUnits } from '../../utils/line-break.util';
 import { AppText } from '../base/app-text.component';
 import { Icon, type IconName } from '../base/icon.component';
 import { IconDisc } from '../base/icon-disc.component';
@@ -25,6 +22,8 @@ interface ListRowProps extends Pick<
   leading?: ReactNode;
   /** Follows the title on its line. */
   titleAccessory?: ReactNode;
+  /** Non-interactive content under the subtitle. */
+  footer?: ReactNode;
   /** Non-interactive content at the end of the row. */
   trailing?: ReactNode;
   /** A control at the end of the row. It is a sibling of the row's target, so screen readers reach both. */
@@ -34,9 +33,6 @@ interface ListRowProps extends Pick<
   onPress?: () => void;
 }
 
-/** With large text on a narrow screen, the decorative icon gives its width to the text. */
-const MIN_SCALED_WIDTH_FOR_ICON = 280;
-
 export function ListRow({
   title,
   subtitle,
@@ -44,6 +40,7 @@ export function ListRow({
   tone,
   leading,
   titleAccessory,
+  footer,
   trailing,
   action,
   hasChevron = false,
@@ -51,14 +48,13 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const hasWidthForIcon = width / fontScale >= MIN_SCALED_WIDTH_FOR_ICON;
+  const hasWidthForIcons = useHasWidthForIcons();
+  const iconDisc = icon && (
+    <IconDisc icon={icon} tone={isDisabled ? 'neutral' : tone} />
+  );
   const content = (
     <>
-      {leading ??
-        (icon && hasWidthForIcon && (
-          <IconDisc icon={icon} tone={isDisabled ? 'neutral' : tone} />
-        ))}
+      {hasWidthForIcons && (leading ?? iconDisc)}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <AppText
@@ -71,7 +67,10 @@ export function ListRow({
           </AppText>
           {titleAccessory}
         </View>
-        {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}
+        {subtitle ? (
+          <AppText variant="caption">{attachUnits(subtitle)}</AppText>
+        ) : null}
+        {footer}
       </View>
       {trailing}
       {hasChevron && (

@@ -84,6 +84,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: SIZE.header,
     paddingHorizontal: SPACING.small,
   },
-  titles: { flex: 1, paddingHorizontal: SPACING.gap },
+  titles: { flex: 1, paddingHorizontal: SPACING.gap, paddingVertical: 6 },
   titlesAfterButton: { paddingLeft: 6 },
 }));

@@ -1,11 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import {
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  useContext,
-} from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode, Ref } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -14,6 +7,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useBottomInset } from '../../hooks/use-bottom-inset.hook';
 import { createThemedStyles, SIZE, SPACING } from '../../theme';
 import {
   ScreenHeader,
@@ -23,7 +17,7 @@ import {
 export type ScreenScrollRef = KeyboardAwareScrollViewRef;
 
 interface ScreenProps extends ScreenHeaderProps, PropsWithChildren {
-  /** False gives `children` the whole body without padding, for a virtualised list or a map. */
+  /** False gives `children` the whole body without padding, for a `ScreenList`. */
   isScrollable?: boolean;
   /** Scrolls with the content, above it and without the gutter. */
   fullWidthContent?: ReactNode;
@@ -47,9 +41,8 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const styles = useStyles();
-  const { bottom, left, right } = useSafeAreaInsets();
-  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = hasTabBar ? 0 : bottom;
+  const { left, right } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const bodyInsetStyle = footer ? null : { paddingBottom: bottomInset };
   return (
     <View style={styles.screen}>
@@ -68,9 +61,7 @@ export function Screen({
             <View style={[styles.content, contentStyle]}>{children}</View>
           </KeyboardAwareScrollView>
         ) : (
-          <View style={[styles.body, bodyInsetStyle]}>
-            <View style={[styles.body, contentStyle]}>{children}</View>
-          </View>
+          children
         )}
         {footer ? (
           <KeyboardStickyView offset={{ opened: bottomInset }}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useHasWidthForIcons } from '../../hooks/use-has-width-for-icons.hook';
 import { SIZE, SPACING, type Tone } from '../../theme';
 import { AppText } from '../base/app-text.component';
 import { Icon, type IconName } from '../base/icon.component';
@@ -21,9 +22,10 @@ function SettingLabel({
   tone = 'primary',
   value,
 }: SettingLabelProps & { value?: string }): ReactElement {
+  const hasWidthForIcons = useHasWidthForIcons();
   return (
     <>
-      <Icon name={icon} size={21} color={tone} />
+      {hasWidthForIcons && <Icon name={icon} size={21} color={tone} />}
       <View style={styles.texts}>
         <View style={description ? styles.describedLabel : styles.label}>
           <AppText>{label}</AppText>

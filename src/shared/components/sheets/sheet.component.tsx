@@ -26,6 +26,7 @@ import {
   SheetContainer,
   SheetHandle,
 } from './sheet-parts.component';
+import { useSheetStack } from './sheet-provider.component';
 
 export interface SheetProps extends PropsWithChildren {
   isOpen: boolean;
@@ -49,6 +50,7 @@ function PresentedSheet({
 }: SheetProps): ReactElement {
   const theme = useTheme();
   const styles = useSheetStyles();
+  const { isCovered } = useSheetStack();
   const { top, right, bottom, left } = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   // Null during the closing animation, when the content must no longer react.
@@ -122,6 +124,7 @@ function PresentedSheet({
           <View
             role="dialog"
             aria-label={title}
+            aria-hidden={isCovered}
             onAccessibilityEscape={requestClose}
             onStartShouldSetResponderCapture={() => onCloseRef.current === null}
             style={styles.content}

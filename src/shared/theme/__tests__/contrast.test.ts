@@ -46,6 +46,13 @@ describe.each([
       },
     );
 
+    it.each(Object.keys(tints))('is at least 4.5 on a %s banner', tone => {
+      const { text, bannerBackground } = tints[tone];
+      expect(
+        calculateContrast(text, [colors[backgroundToken], bannerBackground]),
+      ).toBeGreaterThanOrEqual(MIN_CONTRAST);
+    });
+
     it.each(Object.keys(tints))('is at least 4.5 on the %s tint', tone => {
       const { text, background } = tints[tone];
       expect(

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import {
+  AppText,
   EmptyState,
   ListCard,
   ListRow,
@@ -32,18 +33,23 @@ export function SavedLocationsScreen(): ReactElement {
               message="Open a trip and tap Start or End to name it. Every trip there takes that name, so you can search for it."
             />
           ) : (
-            <ListCard>
-              {locations.map(location => (
-                <ListRow
-                  key={location.id}
-                  icon="location-outline"
-                  title={location.name}
-                  subtitle={describeLocation(location)}
-                  hasChevron
-                  onPress={() => setEditedLocation(location)}
-                />
-              ))}
-            </ListCard>
+            <>
+              <ListCard>
+                {locations.map(location => (
+                  <ListRow
+                    key={location.id}
+                    icon="location-outline"
+                    title={location.name}
+                    subtitle={describeLocation(location)}
+                    hasChevron
+                    onPress={() => setEditedLocation(location)}
+                  />
+                ))}
+              </ListCard>
+              <AppText variant="caption" align="center">
+                To add a place, open a trip and tap Start or End.
+              </AppText>
+            </>
           )
         }
       </QueryContent>

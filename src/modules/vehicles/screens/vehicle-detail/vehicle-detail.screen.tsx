@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
 
 import type { OdometerEntry } from '../../../../core/database/schema';
 import type { ScreenProps } from '../../../../navigation/types';
@@ -8,10 +7,10 @@ import {
   ErrorState,
   ListCardItem,
   Screen,
+  ScreenList,
   SectionLabel,
 } from '../../../../shared/components';
 import { useToday } from '../../../../shared/hooks/use-today.hook';
-import { SPACING } from '../../../../shared/theme';
 import { useUnitFormatter } from '../../../preferences/hooks/use-unit-formatter.hook';
 import { OdometerEntryRow } from '../../components/odometer-entry-row.component';
 import { ReadingSheet } from '../../components/reading-sheet/reading-sheet.component';
@@ -71,9 +70,8 @@ function VehicleDetail({
             ]),
       ]}
     >
-      <FlatList
+      <ScreenList
         data={entries}
-        contentContainerStyle={styles.list}
         ListHeaderComponent={
           <>
             <VehicleSummary
@@ -121,7 +119,3 @@ function VehicleDetail({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { padding: SPACING.gutter, paddingTop: SPACING.card },
-});

@@ -50,7 +50,7 @@ test(
     await phone.pressButton('Vehicle');
     await page.getByRole('radio', { name: 'Work van' }).click();
 
-    await expect(getTripRows(page)).toHaveText([/33\.3 km/]);
+    await expect(getTripRows(page)).toHaveText([/33\.3\skm/]);
     await expect(page.getByText('1 of 3 trips')).toBeVisible();
   },
 );
@@ -95,7 +95,7 @@ test('scrolling loads trips beyond the first page', async ({ phone, page }) => {
 
   await expect(async () => {
     await page.mouse.wheel(0, 5_000);
-    await expect(page.getByText(/77\.7 km ·/)).toBeVisible({ timeout: 200 });
+    await expect(page.getByText('77.7 km ·')).toBeVisible({ timeout: 200 });
   }).toPass({ intervals: [100] });
 });
 
@@ -122,7 +122,7 @@ test("last month's export for five vans adds up", async ({ phone, page }) => {
   await phone.openTab('History');
   await phone.pressButton('Any date');
   await phone.pressButton('Last month');
-  await expect(page.getByText('10 of 20 trips')).toBeVisible();
+  await expect(page.getByText('10 of 20 trips · 124 km')).toBeVisible();
 
   const [download] = await Promise.all([
     page.waitForEvent('download'),

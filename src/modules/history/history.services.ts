@@ -2,6 +2,7 @@ import type { AccountDependencies } from '../../core/account-dependencies';
 import type { UnitFormatter } from '../../shared/utils/unit-formatter.util';
 import type { TripServices } from '../trips/trips.services';
 import type {
+  MatchTotals,
   PageCursor,
   TripFilter,
   TripPage,
@@ -23,6 +24,7 @@ export interface HistoryServices {
     cursor: PageCursor | null,
   ): Promise<TripPage>;
   countTrips(filter: TripFilter): Promise<number>;
+  calculateTotals(filter: TripFilter): Promise<MatchTotals>;
   /** Shares the matching trips as CSV. Resolves to false when there are none. */
   exportTrips(filter: TripFilter, formatter: UnitFormatter): Promise<boolean>;
 }
@@ -41,6 +43,16 @@ export function createHistoryServices({
       repository.readTripPage(await resolveFilter(filter), cursor),
     countTrips: async filter =>
       repository.countTrips(await resolveFilter(filter)),
+    async calculateTotals(filter) {
+      const criteria = await resolveFilter(filter);
+      return {
+        tripCount: await repository.countTrips(criteria),
+        distanceM:
+          filter.fromDate || filter.toDate
+            ? await repository.sumDistanceM(criteria)
+            : null,
+      };
+    },
     async exportTrips(filter, formatter) {
       const records = await repository.listMileageRecords(
         await resolveFilter(filter),

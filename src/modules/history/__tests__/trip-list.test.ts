@@ -1,7 +1,7 @@
 import { buildIncident } from '../../../../test/factories/incident.factory';
 import { insertTrip } from '../../../../test/factories/trip.factory';
 import { incidents } from '../../../core/database/schema';
-import { listDatePresets } from '../utils/date-range.util';
+import { describeDateRange, listDatePresets } from '../utils/date-range.util';
 import { createHistoryFixture } from './history-fixture';
 
 it('pages through every trip once, newest first', async () => {
@@ -87,4 +87,27 @@ it('gives December as last month in January', () => {
     fromDate: '2026-12-01',
     toDate: '2026-12-31',
   });
+});
+
+it('totals the finished trips of a date range', async () => {
+  const startedAt = new Date(2026, 5, 15).getTime();
+  const { history } = await createHistoryFixture([
+    { startedAt, distanceM: 12_400 },
+    { startedAt, distanceM: 100, score: null },
+    { startedAt, distanceM: 5_000, state: 'recording' },
+    { startedAt: new Date(2026, 6, 1).getTime(), distanceM: 7_000 },
+  ]);
+
+  expect(
+    await history.calculateTotals({
+      fromDate: '2026-06-01',
+      toDate: '2026-06-30',
+    }),
+  ).toEqual({ tripCount: 2, distanceM: 12_500 });
+});
+
+it('describes a range that covers one whole month by its name', () => {
+  const range = { fromDate: '2026-12-01', toDate: '2026-12-31' };
+
+  expect(describeDateRange(range, '2027-01-08')).toBe('Dec 2026');
 });

@@ -31,7 +31,7 @@ export function DateRangeSheet({
 
   return (
     <Sheet isOpen onClose={onClose} title="Filter by date">
-      <ChipGroup label="Common periods">
+      <ChipGroup label="Common periods" columnCount={2}>
         {listDatePresets(today).map(preset => (
           <Chip
             key={preset.label}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Chip, ChipGroup, SearchField } from '../../../shared/components';
+import { Chip, SearchField } from '../../../shared/components';
 import { useToday } from '../../../shared/hooks/use-today.hook';
 import { SPACING } from '../../../shared/theme';
 import { VehiclePickerSheet } from '../../vehicles/components/vehicle-picker-sheet.component';
@@ -37,7 +37,13 @@ export function TripFilters({
         maxLength={MAX_SEARCH_LENGTH}
         onChangeText={searchText => onChange({ searchText })}
       />
-      <ChipGroup label="Filters">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        style={styles.chipRow}
+        contentContainerStyle={styles.chips}
+      >
         <Chip
           label={describeDateRange(filter, today)}
           icon="calendar-outline"
@@ -49,26 +55,28 @@ export function TripFilters({
               : setOpenSheet('date')
           }
         />
-        <Chip
-          label={
-            vehicles.find(({ id }) => id === filter.vehicleId)?.name ??
-            'Vehicle'
-          }
-          isSelected={hasVehicleFilter}
-          trailingIcon={hasVehicleFilter ? 'close' : 'chevron-down'}
-          onPress={() =>
-            hasVehicleFilter
-              ? onChange({ vehicleId: undefined })
-              : setOpenSheet('vehicle')
-          }
-        />
+        <View style={styles.vehicleChip}>
+          <Chip
+            label={
+              vehicles.find(({ id }) => id === filter.vehicleId)?.name ??
+              'Vehicle'
+            }
+            isSelected={hasVehicleFilter}
+            trailingIcon={hasVehicleFilter ? 'close' : 'chevron-down'}
+            onPress={() =>
+              hasVehicleFilter
+                ? onChange({ vehicleId: undefined })
+                : setOpenSheet('vehicle')
+            }
+          />
+        </View>
         <Chip
           label="Protected"
           role="checkbox"
           isSelected={filter.isProtected ?? false}
           onPress={() => onChange({ isProtected: !filter.isProtected })}
         />
-      </ChipGroup>
+      </ScrollView>
       {openSheet === 'date' && (
         <DateRangeSheet onClose={closeSheet} onSelect={onChange} />
       )}
@@ -84,4 +92,9 @@ export function TripFilters({
   );
 }
 
-const styles = StyleSheet.create({ filters: { gap: SPACING.small } });
+const styles = StyleSheet.create({
+  filters: { gap: SPACING.small },
+  chipRow: { marginHorizontal: -SPACING.gutter },
+  chips: { gap: SPACING.small, paddingHorizontal: SPACING.gutter },
+  vehicleChip: { maxWidth: 180 },
+});

@@ -20,6 +20,12 @@ export interface HistoryTrip extends Trip {
   hasProtection: boolean;
 }
 
+export interface MatchTotals {
+  tripCount: number;
+  /** Null without a date range, where the sum would read the whole history. */
+  distanceM: number | null;
+}
+
 /** The sort key of the last trip on a page. */
 export type PageCursor = Pick<Trip, 'startDate' | 'startedAt' | 'id'>;
 

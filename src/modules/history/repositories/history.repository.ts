@@ -48,6 +48,7 @@ export interface HistoryRepository {
     cursor: PageCursor | null,
   ): Promise<TripPage>;
   countTrips(criteria: TripCriteria): Promise<number>;
+  sumDistanceM(criteria: TripCriteria): Promise<number>;
   /** Oldest first. */
   listMileageRecords(criteria: TripCriteria): Promise<MileageRecord[]>;
 }
@@ -129,6 +130,14 @@ export function createHistoryRepository(database: Database): HistoryRepository {
         and(IS_UNFINISHED_TRIP, condition),
       );
       return tripCount - unfinishedCount;
+    },
+
+    async sumDistanceM(criteria) {
+      const [{ distanceM }] = await database
+        .select({ distanceM: sql<number>`total(${trips.distanceM})` })
+        .from(trips)
+        .where(and(not(IS_UNFINISHED_TRIP), buildCondition(criteria)));
+      return distanceM;
     },
 
     listMileageRecords: criteria =>

@@ -1,7 +1,9 @@
+import { isLastDayOfMonth } from 'date-fns/isLastDayOfMonth';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { startOfMonth } from 'date-fns/startOfMonth';
 
 import {
+  formatDate,
   formatDateRange,
   formatShortDate,
 } from '../../../shared/utils/date-format.util';
@@ -15,6 +17,13 @@ import type { DateRange } from '../interfaces/history.interface';
 
 function getMonthStart(date: LocalDate): LocalDate {
   return toLocalDate(startOfMonth(parseLocalDate(date)));
+}
+
+function isWholeMonth(fromDate: LocalDate, toDate: LocalDate): boolean {
+  return (
+    fromDate === getMonthStart(toDate) &&
+    isLastDayOfMonth(parseLocalDate(toDate))
+  );
 }
 
 /** The current periods have no `toDate`, so they still include new trips after midnight. */
@@ -40,6 +49,9 @@ export function describeDateRange(
   { fromDate, toDate }: DateRange,
   today: LocalDate,
 ): string {
+  if (fromDate && toDate && isWholeMonth(fromDate, toDate)) {
+    return formatDate(fromDate, 'MMM yyyy');
+  }
   if (fromDate) {
     return formatDateRange(fromDate, toDate ?? today, today);
   }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, type ListRenderItemInfo, View } from 'react-native';
+import { type ListRenderItemInfo, View } from 'react-native';
 
 import type { ScreenProps } from '../../../../navigation/types';
 import {
@@ -7,10 +7,10 @@ import {
   ListCardItem,
   QueryContent,
   Screen,
+  ScreenList,
   SectionLabel,
 } from '../../../../shared/components';
 import { useToday } from '../../../../shared/hooks/use-today.hook';
-import { formatCount } from '../../../../shared/utils/count-format.util';
 import { formatDayHeading } from '../../../../shared/utils/date-format.util';
 import { TripFilters } from '../../components/trip-filters.component';
 import { TripRow } from '../../components/trip-row.component';
@@ -19,11 +19,6 @@ import type { HistoryTrip } from '../../interfaces/history.interface';
 import { styles } from './history.style';
 import { useHistoryViewModel } from './history.view-model';
 
-function describeCounts(totalCount: number, matchCount = totalCount): string {
-  const total = formatCount(totalCount, 'trip');
-  return matchCount === totalCount ? total : `${matchCount} of ${total}`;
-}
-
 export function HistoryScreen({
   navigation,
   route,
@@ -31,15 +26,16 @@ export function HistoryScreen({
   const {
     filter,
     tripsQuery,
-    matchCount,
+    subtitle,
     totalCount,
+    getVehicleName,
     updateFilter,
     clearFilter,
     loadNextPage,
   } = useHistoryViewModel(route.params);
   const exportAction = useExportTripsAction(filter);
   const today = useToday();
-  const trips = tripsQuery.data ?? [];
+  const trips = tripsQuery.data?.trips ?? [];
 
   function renderTrip({
     item: trip,
@@ -56,7 +52,7 @@ export function HistoryScreen({
           />
         )}
         <ListCardItem isFirst={isFirstOfDay} isLast={isLastOfDay}>
-          <TripRow trip={trip} />
+          <TripRow trip={trip} vehicleName={getVehicleName(trip)} />
         </ListCardItem>
       </>
     );
@@ -67,7 +63,11 @@ export function HistoryScreen({
       <EmptyState
         icon="search-outline"
         title="No trips match"
-        message="Search looks in place names and notes. Try another word, or clear the filters."
+        message={
+          filter.searchText
+            ? 'Search looks in place names and notes. To name a place, open a trip and tap Start or End.'
+            : 'No trip fits these filters.'
+        }
         action={{ label: 'Clear filters', onPress: clearFilter }}
       />
     ) : (
@@ -86,24 +86,21 @@ export function HistoryScreen({
   return (
     <Screen
       title="History"
-      subtitle={totalCount ? describeCounts(totalCount, matchCount) : undefined}
+      subtitle={subtitle}
       actions={trips.length > 0 ? [exportAction] : []}
       isScrollable={false}
     >
-      <FlatList
+      <ScreenList
         data={trips}
         renderItem={renderTrip}
         onEndReached={loadNextPage}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.list}
         ListHeaderComponent={
           totalCount ? (
             <TripFilters filter={filter} onChange={updateFilter} />
           ) : null
         }
         ListEmptyComponent={
-          <View style={styles.emptyState}>
+          <View style={totalCount ? styles.emptyState : null}>
             <QueryContent
               query={tripsQuery}
               errorTitle="Couldn't load your trips"

@@ -12,46 +12,48 @@ import {
   trips,
 } from '../../../../core/database/schema';
 import { useDatabaseQuery } from '../../../../core/database/use-database-query.hook';
+import { useUnitFormatter } from '../../../preferences/hooks/use-unit-formatter.hook';
+import { useVehicles } from '../../../vehicles/hooks/use-vehicles.hook';
 import { useHistoryServices } from '../../history.context';
 import type {
   HistoryTrip,
+  MatchTotals,
   PageCursor,
   TripFilter,
-  TripPage,
 } from '../../interfaces/history.interface';
+import { describeTotals } from '../../utils/match-totals.util';
 
 const TABLES = [trips, incidents, savedLocations];
 
+interface TripList {
+  trips: HistoryTrip[];
+  /** Covers every matching trip, loaded or not. Only the first page has it. */
+  totals: MatchTotals | null;
+}
+
 interface HistoryViewModel {
   filter: TripFilter;
-  tripsQuery: UseInfiniteQueryResult<HistoryTrip[]>;
-  /** The number of trips that match `filter`. */
-  matchCount: number | undefined;
+  tripsQuery: UseInfiniteQueryResult<TripList>;
+  subtitle: string | undefined;
   totalCount: number | undefined;
+  /** Returns undefined when the list can hold only one vehicle's trips. */
+  getVehicleName(trip: HistoryTrip): string | undefined;
   updateFilter(changes: TripFilter): void;
   clearFilter(): void;
   loadNextPage(): void;
 }
 
-function joinPages({ pages }: { pages: TripPage[] }): HistoryTrip[] {
-  return pages.flatMap(page => page.trips);
-}
-
-function useTripCount(filter: TripFilter): number | undefined {
-  const { countTrips } = useHistoryServices();
-  return useDatabaseQuery({
-    queryKey: ['history', 'count', filter],
-    tables: TABLES,
-    queryFn: () => countTrips(filter),
-    placeholderData: keepPreviousData,
-  }).data;
+function joinPages({ pages }: { pages: TripList[] }): TripList {
+  return { trips: pages.flatMap(page => page.trips), totals: pages[0].totals };
 }
 
 /** `routeFilter` replaces the filter each time another screen opens History with one. */
 export function useHistoryViewModel(
   routeFilter: TripFilter | undefined,
 ): HistoryViewModel {
-  const { readTripPage } = useHistoryServices();
+  const { calculateTotals, countTrips, readTripPage } = useHistoryServices();
+  const formatter = useUnitFormatter();
+  const { data: vehicles = [] } = useVehicles();
   const [filter, setFilter] = useState(routeFilter ?? {});
 
   useEffect(() => {
@@ -63,7 +65,11 @@ export function useHistoryViewModel(
   const tripsQuery = useInfiniteQuery({
     ...createDatabaseQueryOptions(TABLES),
     queryKey: ['history', 'pages', filter],
-    queryFn: ({ pageParam }) => readTripPage(filter, pageParam),
+    // The totals are read with the first page, so that the header and the list change together.
+    queryFn: async ({ pageParam }) => ({
+      ...(await readTripPage(filter, pageParam)),
+      totals: pageParam ? null : await calculateTotals(filter),
+    }),
     initialPageParam: null as PageCursor | null,
     getNextPageParam: page => page.nextCursor,
     select: joinPages,
@@ -71,11 +77,27 @@ export function useHistoryViewModel(
     gcTime: 0,
   });
 
+  const { data: totalCount } = useDatabaseQuery({
+    queryKey: ['history', 'count'],
+    tables: [trips],
+    queryFn: () => countTrips({}),
+  });
+  const totals = tripsQuery.data?.totals;
+  const hasSeveralVehicles =
+    vehicles.length > 1 && filter.vehicleId === undefined;
+
   return {
     filter,
     tripsQuery,
-    matchCount: useTripCount(filter),
-    totalCount: useTripCount({}),
+    subtitle:
+      totals && totalCount
+        ? describeTotals(totals, totalCount, formatter)
+        : undefined,
+    totalCount,
+    getVehicleName: trip =>
+      hasSeveralVehicles
+        ? vehicles.find(({ id }) => id === trip.vehicleId)?.name
+        : undefined,
     updateFilter: changes => setFilter(current => ({ ...current, ...changes })),
     clearFilter: () => setFilter({}),
     loadNextPage() {

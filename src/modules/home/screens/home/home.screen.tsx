@@ -14,6 +14,7 @@ import { StorageMeter } from '../../../storage/components/storage-meter.componen
 import { SyncBanner } from '../../../sync/components/sync-banner.component';
 import { VehicleSelector } from '../../../vehicles/components/vehicle-selector.component';
 import { DrivingSummary } from '../../components/driving-summary.component';
+import { SharedDrivers } from '../../components/shared-drivers.component';
 import { useHomeViewModel } from './home.view-model';
 
 export function HomeScreen(): ReactElement {
@@ -35,9 +36,16 @@ export function HomeScreen(): ReactElement {
         <AppText variant="caption">{viewModel.dateLabel}</AppText>
       </View>
       <RecoveryNotice />
+      {viewModel.sharedLinks.length > 0 && (
+        <SharedDrivers
+          links={viewModel.sharedLinks}
+          isStatusKnown={viewModel.isLinkStatusKnown}
+          onOpenLive={viewModel.openLive}
+        />
+      )}
       <VehicleSelector />
       <RecordButton />
-      {viewModel.isNewAccount ? (
+      {viewModel.isNewAccount && viewModel.sharedLinks.length === 0 && (
         <ListCard>
           <ListRow
             icon="radio-outline"
@@ -47,7 +55,8 @@ export function HomeScreen(): ReactElement {
             onPress={viewModel.openLive}
           />
         </ListCard>
-      ) : (
+      )}
+      {!viewModel.isNewAccount && (
         <>
           <QueryContent
             query={viewModel.summaryQuery}

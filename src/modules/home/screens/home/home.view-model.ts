@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 
 import { trips } from '../../../../core/database/schema';
@@ -7,6 +7,8 @@ import { useClockSelector } from '../../../../shared/hooks/use-clock-selector.ho
 import { useToday } from '../../../../shared/hooks/use-today.hook';
 import { formatDate } from '../../../../shared/utils/date-format.util';
 import { useFeedbackServices } from '../../../feedback/feedback.context';
+import { useViewerLinks } from '../../../live/hooks/use-viewer-links.hook';
+import type { SharedLink } from '../../../live/repositories/viewer-link.repository';
 import { useVehicles } from '../../../vehicles/hooks/use-vehicles.hook';
 import {
   type HomeSummary,
@@ -19,6 +21,9 @@ interface HomeViewModel {
   dateLabel: string;
   /** The account has never had a vehicle, and so has no trips either. */
   isNewAccount: boolean;
+  /** The drivers who share with a new account. Empty for any other, whose Home is about its own driving. */
+  sharedLinks: SharedLink[];
+  isLinkStatusKnown: boolean;
   summaryQuery: UseQueryResult<HomeSummary>;
   openVehicles(): void;
   openScore(): void;
@@ -36,10 +41,15 @@ export function useHomeViewModel(): HomeViewModel {
     placeholderData: keepPreviousData,
   });
 
+  const isNewAccount = useVehicles().data?.length === 0;
+  const linksQuery = useViewerLinks(useIsFocused() && isNewAccount);
+
   return {
     greeting: useClockSelector(getGreeting),
     dateLabel: formatDate(today, 'EEEE, d MMMM'),
-    isNewAccount: useVehicles().data?.length === 0,
+    isNewAccount,
+    sharedLinks: isNewAccount ? (linksQuery.data?.shared ?? []) : [],
+    isLinkStatusKnown: !linksQuery.isError,
     summaryQuery,
     openVehicles: () => navigation.navigate('Vehicles'),
     openScore: () => navigation.navigate('Score'),

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../../../shared/components';
+import { DiscardChangesGuard, Screen } from '../../../../shared/components';
 import { AuthField } from '../../components/auth-field.component';
 import { AuthHeading } from '../../components/auth-heading.component';
 import { AuthLogo } from '../../components/auth-logo.component';
@@ -37,6 +37,7 @@ export function SignUpScreen(): ReactElement {
         label="Sign in"
         onPress={openSignIn}
       />
+      <DiscardChangesGuard hasChanges={form.hasChanges} />
     </Screen>
   );
 }

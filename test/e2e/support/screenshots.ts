@@ -6,18 +6,25 @@ const VIEWPORTS = [
 ];
 const ANIMATION_DURATION_MS = 700;
 
+/** In react-native-web, a component that is still mounting misses a change of colour scheme. */
+export async function waitUntilIdle(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await new Promise(resolve =>
+      requestIdleCallback(resolve, { timeout: 2000 }),
+    );
+  });
+}
+
 /** Writes `pathPrefix`-390-light.png and so on: both phone sizes, light and dark. */
 export async function saveScreenshots(
   page: Page,
   pathPrefix: string,
 ): Promise<void> {
   const initialViewport = page.viewportSize()!;
-  // In react-native-web, a component that is still mounting misses a change of colour scheme.
+
   await page.waitForTimeout(ANIMATION_DURATION_MS);
-  await page.evaluate(
-    () =>
-      new Promise(resolve => requestIdleCallback(resolve, { timeout: 2000 })),
-  );
+  await waitUntilIdle(page);
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {

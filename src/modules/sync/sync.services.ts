@@ -50,7 +50,7 @@ interface SyncDependencies extends AccountDependencies {
 export async function createSyncServices(
   base: SyncDependencies,
 ): Promise<SyncServices> {
-  const { adapters, api, database, session, sqlDriver, store } = base;
+  const { api, database, session, sqlDriver, store } = base;
   await installChangeTracking(sqlDriver);
 
   const abortController = new AbortController();
@@ -93,9 +93,6 @@ export async function createSyncServices(
     listPendingEntities: dependencies.pendingChanges.listNamedEntities,
 
     startSync() {
-      dependencies.backups
-        .resetUploadingSegments()
-        .catch(adapters.crashReporter.reportError);
       subscriptions.push(
         ...subscribeToSyncEvents({ ...base, backup, recordSync }),
       );

@@ -1,5 +1,7 @@
 /** @jest-environment node */
 import { randomBytes } from 'node:crypto';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
 
 import { insertSegment } from '../../../../test/factories/segment.factory';
 import {
@@ -49,6 +51,14 @@ function watchRanges(beforeRange?: (rangeIndex: number) => unknown) {
     return uploadRange(range, target);
   };
   return ranges;
+}
+
+/** Awaits `afterRange` once the server has a range, before the app has its response. */
+function runAfterRange(afterRange: () => unknown) {
+  const { fileTransfer } = phone.adapters;
+  const { uploadRange } = fileTransfer;
+  fileTransfer.uploadRange = (range, target) =>
+    uploadRange(range, target).finally(afterRange);
 }
 
 function listRangeIndexes(ranges: FileRange[]) {
@@ -228,6 +238,52 @@ describe('at the quota', () => {
     ]);
   });
 });
+
+describe.each([true, false])(
+  'video deleted before its backup is confirmed (keepsCloudCopy %s)',
+  keepsCloudCopy => {
+    function deleteVideo() {
+      return phone.storage.deleteTripVideo(tripId, {
+        keepsCloudCopy,
+        keepsProtected: false,
+      });
+    }
+
+    async function expectNoCopy() {
+      await syncAndBackUp();
+      expect(await listStates()).toEqual(['deleted']);
+      const { dataDirectory } = context.getServer();
+      expect(
+        await readdir(
+          path.join(dataDirectory, 'media', phone.accountId, tripId),
+        ),
+      ).toEqual([]);
+    }
+
+    it('leaves no copy when the last range was in flight', async () => {
+      await addSegment();
+      runAfterRange(deleteVideo);
+
+      await syncAndBackUp();
+
+      await expectNoCopy();
+    });
+
+    it('leaves no copy when the last response was lost and the app was killed', async () => {
+      await addSegment();
+      runAfterRange(() => {
+        phone.adapters.network.connectionType.setValue('offline');
+        throw new Error('Connection reset');
+      });
+      await syncAndBackUp();
+      phone = await context.relaunchPhone(phone);
+
+      await deleteVideo();
+
+      await expectNoCopy();
+    });
+  },
+);
 
 describe('deleting video', () => {
   beforeEach(async () => {

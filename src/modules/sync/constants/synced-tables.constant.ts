@@ -140,8 +140,11 @@ const segments: Declaration<VideoSegment, 'VideoSegment'> = {
     'protected',
   ],
   syncedWhen: row => `${row}.file_status <> 'open' and ${hasFinishedTrip(row)}`,
-  // Local eviction leaves a backed-up segment `uploaded`, so this is the driver's own deletion.
-  flags: { isDeleted: "OLD.state = 'uploaded' and NEW.state = 'deleted'" },
+  // Local eviction leaves a backed-up segment `uploaded`, so it discards only an unfinished upload.
+  flags: {
+    isDeleted:
+      "OLD.state in ('uploading', 'uploaded') and NEW.state = 'deleted'",
+  },
 };
 
 export const ENTITY_TABLES: Record<SyncEntity, SyncedTable> = {

@@ -15,6 +15,7 @@ import type { Database } from '../../../core/database/database';
 import {
   pendingChanges,
   trips,
+  type VideoSegment,
   videoSegments,
 } from '../../../core/database/schema';
 import { isInList } from '../../../core/database/sql-conditions';
@@ -29,10 +30,12 @@ export interface BackupRepository {
   findNextSegment(excludedIds: string[]): Promise<BackupCandidate | undefined>;
   /** Whether the protection of any backed-up segment has changed without the server knowing. */
   hasUnsyncedProtection(): Promise<boolean>;
+  /** The state outlasts an interruption, after which the server may have part or all of the file. */
   markUploading(segmentId: string): Promise<void>;
+  /** Does nothing if the segment was deleted during its upload. */
   markUploaded(segmentId: string, remoteKey: string): Promise<void>;
-  /** Returns each `uploading` segment to `local`. */
-  resetUploadingSegments(): Promise<void>;
+  /** Returns a segment of which the server kept nothing to `local`. */
+  markRefused(segmentId: string): Promise<void>;
 }
 
 const { id, localUri, state } = videoSegments;
@@ -49,6 +52,17 @@ export function createBackupRepository(database: Database): BackupRepository {
       .from(pendingChanges)
       .where(and(JOINS_TRIP_MARKER, eq(pendingChanges.operation, 'create'))),
   );
+
+  async function updateSegmentInState(
+    segmentId: string,
+    expectedState: VideoSegment['state'],
+    changes: Partial<VideoSegment>,
+  ): Promise<void> {
+    await database
+      .update(videoSegments)
+      .set(changes)
+      .where(and(eq(id, segmentId), eq(state, expectedState)));
+  }
 
   return {
     findNextSegment: excludedIds =>
@@ -86,26 +100,14 @@ export function createBackupRepository(database: Database): BackupRepository {
       return rows.length > 0;
     },
 
-    async markUploading(segmentId) {
-      await database
-        .update(videoSegments)
-        .set({ state: 'uploading' })
-        .where(and(eq(id, segmentId), eq(state, 'local')));
-    },
-
-    // Unconditional: a segment evicted during its last range is `deleted`, yet now has a copy.
-    async markUploaded(segmentId, remoteKey) {
-      await database
-        .update(videoSegments)
-        .set({ state: 'uploaded', remoteKey })
-        .where(eq(id, segmentId));
-    },
-
-    async resetUploadingSegments() {
-      await database
-        .update(videoSegments)
-        .set({ state: 'local' })
-        .where(and(IS_LOCAL, eq(state, 'uploading')));
-    },
+    markUploading: segmentId =>
+      updateSegmentInState(segmentId, 'local', { state: 'uploading' }),
+    markUploaded: (segmentId, remoteKey) =>
+      updateSegmentInState(segmentId, 'uploading', {
+        state: 'uploaded',
+        remoteKey,
+      }),
+    markRefused: segmentId =>
+      updateSegmentInState(segmentId, 'uploading', { state: 'local' }),
   };
 }

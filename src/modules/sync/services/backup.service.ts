@@ -65,14 +65,18 @@ export function createBackupService({
     await backups.markUploading(segment.id);
     const result = await uploadSegment(segment, canUpload);
     // A range in flight cannot be cancelled, so the database may have been closed meanwhile.
-    if (signal.aborted) {
+    if (signal.aborted || result.outcome === 'stopped') {
       return null;
     }
-    hasRunUploaded ||= result.outcome === 'uploaded';
-    await (result.outcome === 'uploaded'
-      ? backups.markUploaded(segment.id, result.remoteKey)
-      : backups.resetUploadingSegments());
-    return result.outcome === 'failed' ? result.error : null;
+    if (result.outcome === 'uploaded') {
+      hasRunUploaded = true;
+      await backups.markUploaded(segment.id, result.remoteKey);
+      return null;
+    }
+    if (!result.error.isRetryable) {
+      await backups.markRefused(segment.id);
+    }
+    return result.error;
   }
 
   /** Resolves to the errors that a later run may not meet. */

@@ -4,6 +4,7 @@ import pytest
 from argon2 import PasswordHasher, profiles
 from flask.testing import FlaskClient
 from kombu.exceptions import OperationalError
+from sqlalchemy import Engine, event
 
 from clearmile.app import create_app
 from clearmile.auth import passwords
@@ -21,6 +22,11 @@ class IsolatedClient(FlaskClient):
     def open(self, *args, **kwargs):
         with self.application.app_context():
             return super().open(*args, **kwargs)
+
+
+@event.listens_for(Engine, "connect")
+def disable_fsync(connection, _connection_record):
+    connection.execute("PRAGMA synchronous = OFF")
 
 
 @pytest.fixture(scope="session")

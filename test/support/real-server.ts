@@ -1,8 +1,9 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { getLoopbackUrl } from '../../dev/server/ports';
 import {
@@ -18,6 +19,8 @@ export interface RealServer {
   /** Pass it to `createFakeAdapters`. */
   config: BuildConfig;
   dataDirectory: string;
+  /** Resolves to the function that returns the database to its current content. */
+  backUpDatabase(): Promise<() => Promise<void>>;
   /** Kills the process without warning, and starts another on the same port and data. */
   restartServer(): Promise<void>;
   stopServer(): Promise<void>;
@@ -77,9 +80,21 @@ export async function startRealServer(
   const apiUrl = getLoopbackUrl(port);
   let killProcess = await startApiProcess(python, port, env);
 
+  async function copyDatabase(
+    sourceName: string,
+    targetName: string,
+  ): Promise<void> {
+    const script = `from sqlite3 import connect; connect('${sourceName}').backup(connect('${targetName}'))`;
+    await promisify(execFile)(python, ['-c', script], { cwd: dataDirectory });
+  }
+
   return {
     config: { apiUrl, relayUrl: apiUrl, appVersion: '1.0.0' },
     dataDirectory,
+    async backUpDatabase() {
+      await copyDatabase('clearmile.sqlite3', 'backup.sqlite3');
+      return () => copyDatabase('backup.sqlite3', 'clearmile.sqlite3');
+    },
     async restartServer() {
       await killProcess();
       killProcess = await startApiProcess(python, port, env);

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select, union_all
 
 from clearmile.database import db
-from clearmile.sync.models import RevisionedRecord, Tombstone
+from clearmile.sync.models import IssuedRevision, RevisionedRecord, Tombstone
 from clearmile.sync.settings import get_settings
 from clearmile.trips.models import SavedLocation, Trip
 from clearmile.trips.services import select_trips
@@ -20,6 +20,7 @@ REVISIONED_MODELS = (Vehicle, Trip, OdometerEntry, SavedLocation, Tombstone)
 class ChangePage:
     cursor: int
     has_more: bool
+    is_cursor_known: bool
     settings: dict[str, object]
     vehicles: Sequence[Vehicle] = ()
     trips: Sequence[Trip] = ()
@@ -48,6 +49,7 @@ def get_change_page(owner_id: UUID, cursor: int, page_size: int) -> ChangePage:
     page = ChangePage(
         cursor=max(revisions[:page_size], default=cursor),
         has_more=len(revisions) > page_size,
+        is_cursor_known=not cursor or bool(db.session.get(IssuedRevision, (owner_id, cursor))),
         settings=get_settings(owner_id),
     )
     if not revisions:

@@ -73,3 +73,7 @@ class UploadSchema(BaseSchema):
 
 class IdentifiedSchema(BaseSchema):
     id = fields.UUID(required=True)
+
+
+class RevisionedSchema(IdentifiedSchema):
+    revision = NonNegativeInteger(required=True)

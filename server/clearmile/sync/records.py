@@ -5,36 +5,38 @@ from contextlib import contextmanager
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import delete, func, inspect
-from sqlalchemy.dialects.sqlite import insert
+from sqlalchemy import delete, func, insert, inspect, select
 
 from clearmile.clock import get_now_ms
 from clearmile.database import begin_write_transaction, db
 from clearmile.errors import ApiError
 from clearmile.schemas import convert_to_camel_case
-from clearmile.sync.models import Entity, OwnedRecord, RevisionCounter, Tombstone
+from clearmile.sync.models import Entity, IssuedRevision, OwnedRecord, Tombstone
 
 Upload = dict[str, Any]
 RecordT = TypeVar("RecordT", bound=OwnedRecord)
 
 
+def issue_revision(owner_id: UUID) -> int:
+    """Return the account's next revision.
+
+    It is at least the current time in milliseconds, so it still exceeds every phone's cursor after
+    the database has been restored from a backup.
+    """
+    latest_revision = db.session.scalar(
+        select(func.max(IssuedRevision.revision)).filter_by(owner_id=owner_id)
+    )
+    revision = max((latest_revision or 0) + 1, get_now_ms())
+    db.session.execute(insert(IssuedRevision).values(owner_id=owner_id, revision=revision))
+    return revision
+
+
 @contextmanager
 def begin_revision(owner_id: UUID) -> Iterator[int]:
-    """Run the block as one write transaction, and yield the account's next revision.
-
-    A revision is at least the current time in milliseconds, so it still exceeds every phone's
-    cursor after the database has been restored from a backup.
-    """
+    """Run the block as one write transaction, and yield the account's next revision."""
     begin_write_transaction()
-    now_ms = get_now_ms()
-    increment = (
-        insert(RevisionCounter)
-        .values(owner_id=owner_id, revision=now_ms)
-        .on_conflict_do_update(set_={"revision": func.max(RevisionCounter.revision + 1, now_ms)})
-        .returning(RevisionCounter.revision)
-    )
     try:
-        yield db.session.execute(increment).scalar_one()
+        yield issue_revision(owner_id)
     except BaseException:
         db.session.rollback()
         raise

@@ -33,6 +33,10 @@ class ChangePageQuerySchema(BaseSchema):
 class ChangePageSchema(BaseSchema):
     cursor = NonNegativeInteger(required=True)
     has_more = fields.Boolean(required=True)
+    is_cursor_known = fields.Boolean(
+        required=True,
+        metadata={"description": "False if the database was restored to before the given cursor."},
+    )
     settings = fields.Nested(SettingsSchema, required=True)
     vehicles = fields.List(
         fields.Nested(VehicleSchema),

@@ -13,6 +13,7 @@ from clearmile.sync.fields import (
     Longitude,
     NonNegativeFloat,
     NonNegativeInteger,
+    RevisionedSchema,
     UploadSchema,
 )
 from clearmile.trips.track_points import TrackPointsSchema
@@ -98,7 +99,7 @@ class TripValuesSchema(IdentifiedSchema):
     )
 
 
-class TripSchema(TripValuesSchema):
+class TripSchema(TripValuesSchema, RevisionedSchema):
     updated_at = Timestamp(required=True)
     events = fields.List(fields.Nested(DrivingEventSchema), required=True)
     incidents = fields.List(fields.Nested(IncidentSchema), required=True)
@@ -128,7 +129,7 @@ class SavedLocationValuesSchema(BaseSchema):
     lng = Longitude(required=True)
 
 
-class SavedLocationSchema(SavedLocationValuesSchema, IdentifiedSchema):
+class SavedLocationSchema(SavedLocationValuesSchema, RevisionedSchema):
     pass
 
 

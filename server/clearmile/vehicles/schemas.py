@@ -4,7 +4,7 @@ from marshmallow import ValidationError, fields
 from marshmallow.validate import Length, Range
 
 from clearmile.schemas import BaseSchema, Timestamp, TrimmedString
-from clearmile.sync.fields import Choice, IdentifiedSchema, NonNegativeFloat, UploadSchema
+from clearmile.sync.fields import Choice, NonNegativeFloat, RevisionedSchema, UploadSchema
 
 MIN_YEAR = 1950
 
@@ -27,7 +27,7 @@ class VehicleValuesSchema(BaseSchema):
     created_at = Timestamp(required=True)
 
 
-class VehicleSchema(VehicleValuesSchema, IdentifiedSchema):
+class VehicleSchema(VehicleValuesSchema, RevisionedSchema):
     pass
 
 
@@ -48,7 +48,7 @@ class OdometerEntryValuesSchema(BaseSchema):
     recorded_at = Timestamp(required=True)
 
 
-class OdometerEntrySchema(OdometerEntryValuesSchema, IdentifiedSchema):
+class OdometerEntrySchema(OdometerEntryValuesSchema, RevisionedSchema):
     pass
 
 

@@ -1,9 +1,10 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import ANY
 
 from sqlalchemy import delete
 
 from clearmile.database import db
-from clearmile.sync.models import RevisionCounter
+from clearmile.sync.models import IssuedRevision
 from tests.uploads import create_id
 
 OFFICE = {"name": "Office", "lat": 51.5, "lng": -0.12}
@@ -66,17 +67,27 @@ def test_records_that_share_a_revision_stay_in_one_page(phone):
     assert sum(len(page["odometerEntries"]) for page in pages) == 3
 
 
-def test_cursor_stays_valid_after_the_database_is_restored_from_a_backup(phone, time_machine):
+def test_cursor_stays_known_after_its_record_is_changed_again(phone):
+    trip = phone.create_trip()
+    cursor = phone.pull_changes()["cursor"]
+
+    phone.push("DELETE", f"/trips/{trip['id']}")
+
+    assert phone.pull_changes(cursor=cursor)["isCursorKnown"]
+
+
+def test_cursor_lost_in_a_restore_is_reported_and_returns_later_changes(phone, time_machine):
     phone.create_trip()
     cursor = phone.pull_changes()["cursor"]
-    db.session.execute(delete(RevisionCounter))
+    db.session.execute(delete(IssuedRevision))
     db.session.commit()
     time_machine.move_to(datetime.now(UTC) + timedelta(minutes=1))
 
     vehicle_id = phone.create_vehicle()
 
-    [vehicle] = phone.pull_changes(cursor=cursor)["vehicles"]
-    assert vehicle["id"] == vehicle_id
+    changes = phone.pull_changes(cursor=cursor)
+    assert not changes["isCursorKnown"]
+    assert [vehicle["id"] for vehicle in changes["vehicles"]] == [vehicle_id]
 
 
 def test_saved_location_is_renamed(phone):
@@ -85,7 +96,8 @@ def test_saved_location_is_renamed(phone):
 
     phone.push("PUT", f"/saved-locations/{location_id}", {"name": "Depot"})
 
-    assert phone.pull_changes()["savedLocations"] == [OFFICE | {"id": location_id, "name": "Depot"}]
+    [location] = phone.pull_changes()["savedLocations"]
+    assert location == OFFICE | {"id": location_id, "revision": ANY, "name": "Depot"}
 
 
 def test_deleted_saved_location_does_not_return(phone):

@@ -1,3 +1,5 @@
+from unittest.mock import ANY
+
 import pytest
 
 from tests.uploads import (
@@ -21,7 +23,10 @@ def test_pull_returns_every_uploaded_field(phone):
     [pulled_trip] = phone.pull_changes()["trips"]
 
     del trip["points"], pulled_trip["updatedAt"]
-    assert pulled_trip == trip | {"segments": [segment | {"remoteKey": None, "isDeleted": False}]}
+    assert pulled_trip == trip | {
+        "revision": ANY,
+        "segments": [segment | {"remoteKey": None, "isDeleted": False}],
+    }
 
 
 def test_repeated_upload_makes_no_duplicate(phone):

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from unittest.mock import ANY
 
 import pytest
 
@@ -6,7 +7,7 @@ from tests.uploads import build_odometer_entry, build_vehicle, create_id
 
 
 def assert_archived_with_entry(changes, vehicle_id, entry_id):
-    assert changes["vehicles"] == [build_vehicle(id=vehicle_id, archived=True)]
+    assert changes["vehicles"] == [build_vehicle(id=vehicle_id, revision=ANY, archived=True)]
     assert [entry["id"] for entry in changes["odometerEntries"]] == [entry_id]
     assert changes["tombstones"] == []
 
@@ -17,7 +18,7 @@ def test_edits_of_different_fields_merge(phone):
     phone.push("PUT", f"/vehicles/{vehicle_id}", {"name": "Van 3"})
     phone.push("PUT", f"/vehicles/{vehicle_id}", {"plate": "KT19 XRD"})
 
-    expected_vehicle = build_vehicle(id=vehicle_id, name="Van 3", plate="KT19 XRD")
+    expected_vehicle = build_vehicle(revision=ANY, id=vehicle_id, name="Van 3", plate="KT19 XRD")
     assert phone.pull_changes()["vehicles"] == [expected_vehicle]
 
 
@@ -106,7 +107,7 @@ def test_trip_entry_outlives_its_trip(phone):
 
     phone.push("DELETE", f"/trips/{trip['id']}")
 
-    assert phone.pull_changes()["odometerEntries"] == [entry | {"id": trip["id"]}]
+    assert phone.pull_changes()["odometerEntries"] == [entry | {"id": trip["id"], "revision": ANY}]
 
 
 def test_entry_cannot_move_to_a_vehicle_of_another_account(phone, other_account_phone):

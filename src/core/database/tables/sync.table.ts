@@ -33,5 +33,6 @@ export const syncState = sqliteTable('sync_state', {
 });
 
 export type ChangeMarker = typeof pendingChanges.$inferSelect;
+export type NewChangeMarker = typeof pendingChanges.$inferInsert;
 export type SyncEntity = ChangeMarker['entity'];
 export type SyncState = typeof syncState.$inferSelect;

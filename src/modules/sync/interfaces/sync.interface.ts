@@ -6,6 +6,8 @@ export type ChangePage = ApiSchemas['ChangePage'];
 /** A JSON body that holds a new record, or only the changed fields of a stored one. */
 export type Upload = Record<string, unknown>;
 
+export type SyncedRecord = { id: string } & Record<string, unknown>;
+
 export interface EntityReference {
   entity: SyncEntity;
   entityId: string;

@@ -8,6 +8,7 @@ import {
   type WriteStatement,
 } from '../../../core/database/database';
 import {
+  type NewChangeMarker,
   pendingChanges,
   type SyncEntity,
   type SyncState,
@@ -35,6 +36,8 @@ export interface PulledChangeRepository {
   /** Stores the page and its cursor in one transaction. Unpushed local changes win. */
   applyPage(page: ChangePage): Promise<void>;
   markPullComplete(): Promise<void>;
+  /** Stores `markers` and returns the cursor to 0 in one transaction. */
+  restartPull(markers: NewChangeMarker[]): Promise<void>;
 }
 
 /** Keeps a statement well below SQLite's 32,766 parameters. */
@@ -200,5 +203,15 @@ export function createPulledChangeRepository(
     async markPullComplete() {
       await database.update(syncState).set({ isPullIncomplete: false });
     },
+
+    restartPull: markers =>
+      executeBatch(database, [
+        ...chunk(markers, ROWS_PER_INSERT).map(values =>
+          database.insert(pendingChanges).values(values),
+        ),
+        database
+          .update(syncState)
+          .set({ pullCursor: 0, isPullIncomplete: true }),
+      ]),
   };
 }

@@ -1,16 +1,6 @@
-import {
-  and,
-  between,
-  eq,
-  getTableColumns,
-  getTableName,
-  is,
-  type SQL,
-  sql,
-} from 'drizzle-orm';
-import { type SQLiteColumn, SQLiteInteger } from 'drizzle-orm/sqlite-core';
+import { and, between, eq } from 'drizzle-orm';
 import { groupBy, uniq } from 'es-toolkit/array';
-import { mapValues, omit, pick } from 'es-toolkit/object';
+import { omit, pick } from 'es-toolkit/object';
 
 import type { Database } from '../../../core/database/database';
 import { type ChangeMarker, trackPoints } from '../../../core/database/schema';
@@ -25,6 +15,7 @@ import {
   encodeTrackPoints,
   type TrackPointRow,
 } from '../utils/track-points.util';
+import { readSyncedRecords } from './synced-record.repository';
 
 export type UploadSubject = Pick<
   PendingEntity,
@@ -40,26 +31,19 @@ export async function readUpload(
   const markersByRecordId = groupBy(markers, marker => marker.recordId);
 
   async function readRecords(syncedTable: SyncedTable): Promise<Upload[]> {
-    const { table, entityIdColumn, fields, syncedWhen } = syncedTable;
-    const rows = await database
-      .select(
-        mapValues(
-          pick(getTableColumns(table), ['id', ...fields]),
-          selectUploadValue,
-        ),
-      )
-      .from(table)
-      .where(
-        and(
-          eq(entityIdColumn, entityId),
-          isNew
-            ? undefined
-            : isInList(table.id, [entityId, ...Object.keys(markersByRecordId)]),
-          syncedWhen && sql.raw(syncedWhen(getTableName(table))),
-        ),
-      );
+    const { table, entityIdColumn } = syncedTable;
+    const rows = await readSyncedRecords(
+      database,
+      syncedTable,
+      and(
+        eq(entityIdColumn, entityId),
+        isNew
+          ? undefined
+          : isInList(table.id, [entityId, ...Object.keys(markersByRecordId)]),
+      ),
+    );
     return rows.map(row =>
-      buildRecordUpload(row, markersByRecordId[String(row.id)] ?? [], isNew),
+      buildRecordUpload(row, markersByRecordId[row.id] ?? [], isNew),
     );
   }
 
@@ -82,11 +66,6 @@ export async function readUpload(
   return upload;
 }
 
-/** SQLite keeps a fraction written to an integer column, such as a sensor's timestamp. The API refuses it. */
-function selectUploadValue(column: SQLiteColumn): SQLiteColumn | SQL {
-  return is(column, SQLiteInteger) ? sql`round(${column})` : column;
-}
-
 function buildRecordUpload(
   row: Upload,
   markers: ChangeMarker[],
@@ -99,7 +78,8 @@ function buildRecordUpload(
       ),
     );
 
-  const editedFields = listFields('update');
+  const flags = listFields('flag');
+  const editedFields = [...listFields('update'), ...flags];
   const isNew =
     isEntityNew || markers.some(marker => marker.operation === 'create');
   // The response to an earlier attempt may have been lost. The server then applies only
@@ -107,7 +87,7 @@ function buildRecordUpload(
   const upload: Upload = isNew
     ? { ...row, editedFields }
     : pick(row, ['id', ...editedFields]);
-  for (const flag of listFields('flag')) {
+  for (const flag of flags) {
     upload[flag] = true;
   }
   return upload;

@@ -1,3 +1,4 @@
+import type { Database } from '../../../core/database/database';
 import { getTripDirectory } from '../../../core/files/directories';
 import type { Adapters } from '../../../core/interfaces/adapters.interface';
 import type { PreferenceServices } from '../../preferences/preferences.services';
@@ -7,6 +8,7 @@ import type { PulledChangeRepository } from '../repositories/pulled-change.repos
 import type { SyncApi } from '../repositories/sync-api.repository';
 import { listDeletedIds } from '../utils/change-page.util';
 import type { DerivedDataService, PageEffects } from './derived-data.service';
+import { findLostChanges } from './lost-change.service';
 
 export interface PullService {
   /** Applies every page after the stored cursor. An interrupted pull continues where it stopped. */
@@ -16,6 +18,7 @@ export interface PullService {
 interface PullDependencies {
   accountDirectory: string;
   adapters: Pick<Adapters, 'crashReporter' | 'fileSystem'>;
+  database: Database;
   derivedData: DerivedDataService;
   preferences: Pick<PreferenceServices, 'applyPulledPreferences'>;
   pulledChanges: PulledChangeRepository;
@@ -26,6 +29,7 @@ interface PullDependencies {
 export function createPullService({
   accountDirectory,
   adapters,
+  database,
   derivedData,
   preferences,
   pulledChanges,
@@ -48,26 +52,31 @@ export function createPullService({
     return effects;
   }
 
-  return {
-    async pullChanges() {
-      const { pullCursor, isPullIncomplete } =
-        await pulledChanges.getSyncState();
-      let page = await syncApi.fetchChanges(pullCursor);
-      preferences.applyPulledPreferences(page.settings);
-      if (page.cursor === pullCursor && !isPullIncomplete) {
-        return;
-      }
-
-      const isSinglePage = !page.hasMore && !isPullIncomplete;
-      const firstPageEffects = await applyPage(page);
-      while (page.hasMore) {
-        page = await syncApi.fetchChanges(page.cursor);
-        await applyPage(page);
-      }
-      await derivedData.recomputeLabelsAndReadings(
-        isSinglePage ? firstPageEffects : null,
+  async function pullChanges(): Promise<void> {
+    const { pullCursor, isPullIncomplete } = await pulledChanges.getSyncState();
+    let page = await syncApi.fetchChanges(pullCursor);
+    if (!page.isCursorKnown) {
+      await pulledChanges.restartPull(
+        await findLostChanges({ database, syncApi }, pullCursor),
       );
-      await pulledChanges.markPullComplete();
-    },
-  };
+      return pullChanges();
+    }
+    preferences.applyPulledPreferences(page.settings);
+    if (page.cursor === pullCursor && !isPullIncomplete) {
+      return;
+    }
+
+    const isSinglePage = !page.hasMore && !isPullIncomplete;
+    const firstPageEffects = await applyPage(page);
+    while (page.hasMore) {
+      page = await syncApi.fetchChanges(page.cursor);
+      await applyPage(page);
+    }
+    await derivedData.recomputeLabelsAndReadings(
+      isSinglePage ? firstPageEffects : null,
+    );
+    await pulledChanges.markPullComplete();
+  }
+
+  return { pullChanges };
 }

@@ -29,6 +29,27 @@ it('deletes at launch the temporary files of an export that was killed', async (
   expect(adapters.fileSystem.listFiles()).toEqual([]);
 });
 
+it('opens after a kill although the database cannot be written', async () => {
+  const { adapters, closeAccount, openAccount } = await launchOffline();
+  const { database } = await openAccount();
+  const trip = await insertTrip(database, {
+    state: 'recording',
+    endedAt: null,
+  });
+  await closeAccount();
+  const { openDatabase } = adapters.sqlite;
+  adapters.sqlite.openDatabase = async name => {
+    const driver = await openDatabase(name);
+    await driver.executeQuery({ sql: 'PRAGMA query_only = ON', params: [] });
+    return driver;
+  };
+
+  const { trips } = await openAccount();
+
+  expect(await trips.tripRepository.findTripDetail(trip.id)).not.toBeNull();
+  await closeAccount();
+});
+
 it('closes the account without waiting for segments to be hashed', async () => {
   const { adapters, closeAccount, openAccount } = await launchOffline();
   const account = await openAccount();

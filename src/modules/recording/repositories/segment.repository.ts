@@ -38,11 +38,11 @@ export function buildSegmentDelete(
 }
 
 /** Inserts the row of a file that was found on disk, or points its existing row at the file again. */
-export async function restoreSegment(
+export function buildSegmentRestore(
   database: Database,
   segment: typeof videoSegments.$inferInsert,
-): Promise<void> {
-  await database
+): WriteStatement {
+  return database
     .insert(videoSegments)
     .values(segment)
     .onConflictDoUpdate({

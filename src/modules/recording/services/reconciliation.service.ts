@@ -1,9 +1,11 @@
+import { executeBatch } from '../../../core/database/database';
 import {
   getTripDirectory,
   getVideoDirectory,
 } from '../../../core/files/directories';
+import { buildSegmentProtectionUpdate } from '../../trips/repositories/segment-protection.repository';
 import type { RecordingDependencies } from '../interfaces/recording-dependencies.interface';
-import { restoreSegment } from '../repositories/segment.repository';
+import { buildSegmentRestore } from '../repositories/segment.repository';
 import { findTrip } from '../repositories/trip.repository';
 import { estimateDurationMs } from '../utils/segment-duration.util';
 import { parseSegmentFileName } from '../utils/segment-file-name.util';
@@ -49,15 +51,18 @@ async function restoreUnreferencedFile(
   const identity = parseSegmentFileName(fileName);
   if (sizeBytes !== null && identity && (await findTrip(database, tripId))) {
     const { quality } = preferences.getPreferences();
-    await restoreSegment(database, {
-      ...identity,
-      tripId,
-      localUri: path,
-      sizeBytes,
-      durationMs: estimateDurationMs(sizeBytes, quality),
-      mediaType: adapters.camera.videoFormat.mediaType,
-      fileStatus: 'damaged',
-    });
+    await executeBatch(database, [
+      buildSegmentRestore(database, {
+        ...identity,
+        tripId,
+        localUri: path,
+        sizeBytes,
+        durationMs: estimateDurationMs(sizeBytes, quality),
+        mediaType: adapters.camera.videoFormat.mediaType,
+        fileStatus: 'damaged',
+      }),
+      buildSegmentProtectionUpdate(database, identity.id),
+    ]);
   }
 }
 

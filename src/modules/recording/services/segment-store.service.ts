@@ -7,15 +7,16 @@ import {
   buildSegmentInsert,
   buildSegmentUpdate,
 } from '../repositories/segment.repository';
+import { estimateDurationMs } from '../utils/segment-duration.util';
 import { formatSegmentFileName } from '../utils/segment-file-name.util';
 import { waitWithTimeout } from '../utils/timeout.util';
 
 const FILE_SIZE_TIMEOUT_MS = 5_000;
+const ROW_WRITE_TIMEOUT_MS = 2_000;
 
 /** A segment whose row has `fileStatus` `open`. Its writer keeps the mutable fields current. */
 export interface OpenSegment {
   readonly id: string;
-  readonly index: number;
   readonly localUri: string;
   /** The planned start, until the recorder has started. */
   startedAt: number;
@@ -43,7 +44,6 @@ export function createSegmentStore(context: TripContext): SegmentStore {
   const openSegments = new Set<OpenSegment>();
   const damagedSegments = new Set<OpenSegment>();
   let nextIndex = 0;
-  let lastKeptIndex = -1;
 
   async function createSegment(plannedStartMs: number): Promise<OpenSegment> {
     const { extension, mediaType } = camera.videoFormat;
@@ -70,8 +70,12 @@ export function createSegmentStore(context: TripContext): SegmentStore {
         fileStatus: 'open',
       }),
     );
-    // Video continues after a failed write: the row stays queued, and the file name can restore it.
-    await writeQueue.flush();
+    // Video continues after a failed or slow write: the row stays queued, and the file name can restore it.
+    await waitWithTimeout(writeQueue.flush(), {
+      clock,
+      timeoutMs: ROW_WRITE_TIMEOUT_MS,
+      name: 'writeQueue.flush',
+    }).catch(crashReporter.reportError);
     await fileSystem.createDirectory(directory);
     return segment;
   }
@@ -83,56 +87,64 @@ export function createSegmentStore(context: TripContext): SegmentStore {
     );
   }
 
-  async function readSizeBytes(segment: OpenSegment): Promise<number> {
+  /** Resolves to null if the size cannot be read, and to 0 for a missing file. */
+  async function readSizeBytes(localUri: string): Promise<number | null> {
     try {
       const sizeBytes = await waitWithTimeout(
-        fileSystem.getFileSize(segment.localUri),
+        fileSystem.getFileSize(localUri),
         { clock, timeoutMs: FILE_SIZE_TIMEOUT_MS, name: 'getFileSize' },
       );
       return sizeBytes ?? 0;
     } catch (error) {
       crashReporter.reportError(error);
-      return segment.recordedBytes;
+      return null;
     }
   }
 
-  function dropSegment({ id, localUri }: OpenSegment): void {
-    // Not awaited: the next launch reconciles a file that remains.
-    fileSystem.deletePath(localUri).catch(crashReporter.reportError);
-    writeQueue.enqueue(buildSegmentDelete(database, id));
+  /** Eviction must not run while a write that protects segments is still queued. */
+  async function scheduleMaintenance(): Promise<void> {
+    if (await writeQueue.flush()) {
+      maintenance.scheduleEviction(trip.id);
+      maintenance.scheduleHashing();
+    }
   }
 
   async function storeEnd(
     segment: OpenSegment,
     minDurationMs: number,
   ): Promise<void> {
-    const wasFileClosed = segment.isFileClosed;
-    const sizeBytes = await readSizeBytes(segment);
-    const { id, durationMs, isFileClosed } = segment;
-    if (isFileClosed !== wasFileClosed) {
+    const { id, durationMs, isFileClosed, localUri } = segment;
+    const measuredBytes = await readSizeBytes(localUri);
+    if (segment.isFileClosed !== isFileClosed) {
       return storeEnd(segment, minDurationMs);
     }
-    if (sizeBytes === 0 || (isFileClosed && durationMs < minDurationMs)) {
-      return dropSegment(segment);
+    const sizeBytes = measuredBytes ?? segment.recordedBytes;
+    // `durationMs` is too low if the recorder reported no progress, or stopped late.
+    const estimatedMs = estimateDurationMs(sizeBytes, trip.quality);
+    const isTooShort =
+      isFileClosed && Math.max(durationMs, estimatedMs) < minDurationMs;
+
+    if (sizeBytes === 0 || isTooShort) {
+      // The next launch reconciles a file that remains.
+      if (measuredBytes !== null) {
+        fileSystem.deletePath(localUri).catch(crashReporter.reportError);
+      }
+      writeQueue.enqueue(buildSegmentDelete(database, id));
+      return;
     }
     if (!isFileClosed) {
       damagedSegments.add(segment);
     }
-    lastKeptIndex = Math.max(lastKeptIndex, segment.index);
     writeQueue.enqueue(
       buildSegmentUpdate(database, id, {
         sizeBytes,
-        // A duration of 0 would mean "unknown".
-        durationMs: Math.max(1, durationMs),
+        durationMs: durationMs || estimatedMs,
         fileStatus: isFileClosed ? 'closed' : 'damaged',
         sha256: null,
       }),
     );
-    // Eviction must not run while a write that protects segments is still queued.
-    if (await writeQueue.flush()) {
-      maintenance.scheduleEviction(trip.id);
-      maintenance.scheduleHashing();
-    }
+    // Not awaited: a camera restart must not wait for the database.
+    scheduleMaintenance();
   }
 
   async function closeSegment(
@@ -154,7 +166,6 @@ export function createSegmentStore(context: TripContext): SegmentStore {
     for (const segment of [...openSegments]) {
       await closeSegment(segment, minDurationMs);
     }
-    nextIndex = lastKeptIndex + 1;
   }
 
   return {

@@ -171,6 +171,23 @@ describe('reconciling files with rows', () => {
     ]);
   });
 
+  it('restores and protects a segment whose size could not be read at Stop', async () => {
+    const app = await startTestRecording();
+    app.adapters.camera.recorders[0].getRecordedBytes = () => 0;
+    await app.driveFor(3);
+    await app.emitCollision();
+    jest
+      .spyOn(app.adapters.fileSystem, 'getFileSize')
+      .mockRejectedValueOnce(new Error('EIO'));
+    await app.recorder.stopTrip();
+
+    const nextLaunch = await app.relaunchApp();
+
+    expect(await nextLaunch.listSegments()).toMatchObject([
+      { durationMs: 3_000, protected: true },
+    ]);
+  });
+
   it('points a row at its file again', async () => {
     const { app, segment } = await recordShortTrip();
     await app.storage.videos.clearLocalFile(segment.id);

@@ -69,6 +69,18 @@ describe('segment rotation', () => {
     },
   );
 
+  it('keeps a final segment whose recorder reported no progress', async () => {
+    const app = await startTestRecording();
+    app.adapters.camera.recorders[0].getRecordedBytes = () => 0;
+    await app.driveFor(7);
+
+    await app.recorder.stopTrip();
+
+    expect(await app.listSegments()).toMatchObject([
+      { fileStatus: 'closed', durationMs: 7_000 },
+    ]);
+  });
+
   it('keeps a segment under 1 s that is not the final one', async () => {
     const app = await startTestRecording();
     await app.adapters.clock.advanceTime(600);

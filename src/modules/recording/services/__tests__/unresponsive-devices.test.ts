@@ -38,6 +38,26 @@ describe('a native call that never settles', () => {
     expect(app.getStatus().video).toBe('writing');
   });
 
+  it('does not block rotation: sqlDriver.executeBatch', async () => {
+    const app = await startTestRecording();
+    app.sqlDriver.executeBatch = () => PENDING_FOREVER;
+
+    await app.adapters.clock.advanceTime(125_000);
+
+    expect(app.getStatus().video).toBe('writing');
+  });
+
+  it('does not block a camera restart: sqlDriver.executeBatch', async () => {
+    const app = await startTestRecording();
+    await app.driveFor(2);
+    app.sqlDriver.executeBatch = () => PENDING_FOREVER;
+
+    app.adapters.camera.interruptSession();
+    await app.driveFor(4);
+
+    expect(app.getStatus().video).toBe('writing');
+  });
+
   it('is retried: location.startTracking', async () => {
     const app = await createTestRecording();
     jest

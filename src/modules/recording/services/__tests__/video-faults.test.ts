@@ -59,8 +59,8 @@ describe('switching apps', () => {
     expect(app.listNotificationTitles()).toEqual([]);
     await app.recorder.stopTrip();
     expect(await app.listSegments()).toMatchObject([
-      { index: 0, startedAt: TEST_START_MS, durationMs: 10_000 },
-      { index: 1, startedAt: TEST_START_MS + 30_000, durationMs: 5_000 },
+      { startedAt: TEST_START_MS, durationMs: 10_000 },
+      { startedAt: TEST_START_MS + 30_000, durationMs: 5_000 },
     ]);
     expect((await app.getLatestTrip()).missingVideoReason).toBeNull();
     expect(app.adapters.crashReporter.errors).toEqual([]);
@@ -153,7 +153,7 @@ describe('a camera error', () => {
       await app.recorder.stopTrip();
 
       expect(await app.listSegments()).toMatchObject([
-        { index: 0, fileStatus: 'closed' },
+        { fileStatus: 'closed' },
       ]);
       expect(app.adapters.fileSystem.listFiles()).toHaveLength(1);
       expect((await app.getLatestTrip()).missingVideoReason).toBe(

@@ -62,6 +62,49 @@ describe('distance', () => {
     });
   });
 
+  describe.each([8, 60])(
+    'through a %d s tunnel in which the position is frozen',
+    durationS => {
+      it.each([0, 90, null])(
+        'is kept, and a speed of %s there raises no event',
+        speedKmh => {
+          const fixes = generateTrack([
+            ...repeatSpeed(90, 21),
+            80,
+            70,
+            60,
+            ...repeatSpeed(50, durationS),
+          ]);
+          const frozenFixes = fixes
+            .slice(20, 20 + durationS)
+            .map(({ timestampMs }) => ({
+              ...fixes[19],
+              timestampMs,
+              speedKmh,
+            }));
+
+          const result = replayTrip(
+            fixes.toSpliced(20, durationS, ...frozenFixes),
+          );
+
+          expect(result).toMatchObject({
+            distanceM: expect.closeTo(replayTrip(fixes).distanceM),
+            maxSpeedKmh: 90,
+            events: [],
+          });
+        },
+      );
+    },
+  );
+
+  it('leaves out a 2 km jump from a position that is frozen while parked', () => {
+    const fixes = generateTrack(repeatSpeed(0, 200)).map((fix, index) =>
+      offsetFix(fix, index < 100 ? 0 : 2_000),
+    );
+
+    expect(replayTrip(fixes).distanceM).toBe(0);
+  });
+
   it('keeps a gap that starts and ends at a standstill', () => {
     const fixes = generateTrack([0, 0, ...repeatSpeed(36, 100), 0]).toSpliced(
       2,
@@ -92,6 +135,22 @@ describe('distance', () => {
       ).toBeLessThan(20);
     },
   );
+
+  it('ignores a drift of 60 m over ten parked minutes', () => {
+    const fixes = generateTrack(repeatSpeed(0, 600)).map((fix, index) =>
+      offsetFix(fix, index / 10),
+    );
+
+    expect(replayTrip(fixes).distanceM).toBe(0);
+  });
+
+  it('ignores one speed spike while parked', () => {
+    const fixes = generateTrack(repeatSpeed(0, 300)).map((fix, index) =>
+      offsetFix(fix, index / 10),
+    );
+
+    expect(replayTrip(overrideSpeeds(fixes, 250, [30])).distanceM).toBe(0);
+  });
 
   it('ignores one 60 m excursion while parked', () => {
     const fixes = generateTrack(repeatSpeed(0, 30));
@@ -169,6 +228,23 @@ describe('totals', () => {
       ).toBeCloseTo(72);
     },
   );
+
+  it.each([0, 100])(
+    'leave a speed spike at index %d of 101 fixes out of the top speed',
+    index => {
+      expect(
+        replayTrip(overrideSpeeds(STEADY_TRACK, index, [190])).maxSpeedKmh,
+      ).toBeCloseTo(72);
+    },
+  );
+
+  it('take no top speed from a position that settles in the first seconds', () => {
+    const fixes = generateTrack(repeatSpeed(0, 30)).map((fix, index) =>
+      offsetFix(fix, 11 * Math.min(index, 3)),
+    );
+
+    expect(replayTrip(fixes).maxSpeedKmh).toBe(0);
+  });
 
   it('give the time at which the vehicle stopped as its last movement', () => {
     const fixes = generateTrack([30, 20, 10, ...repeatSpeed(0, 60)]);

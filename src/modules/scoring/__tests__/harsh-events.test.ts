@@ -47,11 +47,28 @@ describe.each([0, 0.5, 1])(
           detectTypes(generateTrack(speedsKmh, { endSpeedWeight })),
         ).toEqual(expected);
       });
+
+      it('when only the timestamps jitter', () => {
+        const fixes = generateTrack(padSpeeds([fromKmh, toKmh]), {
+          endSpeedWeight,
+        }).map((fix, index) => ({
+          ...fix,
+          timestampMs: fix.timestampMs + (index % 2 === 0 ? -30 : 30),
+        }));
+
+        expect(detectTypes(fixes)).toEqual(expected);
+      });
     });
 
     it('ignores 80, 0, 80 even when the positions follow it', () => {
       expect(
         detectTypes(generateTrack(padSpeeds([80, 0, 80]), { endSpeedWeight })),
+      ).toEqual([]);
+    });
+
+    it('ignores a track of only 80, 0, 80', () => {
+      expect(
+        detectTypes(generateTrack([80, 0, 80], { endSpeedWeight })),
       ).toEqual([]);
     });
 
@@ -186,6 +203,43 @@ describe('GPS faults', () => {
 
     expect(detectTypes(fixes)).toEqual([]);
   });
+
+  it.each([
+    ['first fix', 0],
+    ['last fix before a gap', 9],
+    ['first fix after a gap', 10],
+    ['last fix', 19],
+  ])('a speed of 0 in the %s raises no event', (_position, index) => {
+    const fixes = generateTrack(repeatSpeed(80, 80)).toSpliced(10, 60);
+
+    expect(detectTypes(overrideSpeeds(fixes, index, [0]))).toEqual([]);
+  });
+
+  it('a dip of which the positions show only 60% raises no event', () => {
+    const fixes = overrideSpeeds(
+      generateTrack(padSpeeds([30, 19, 30])),
+      11,
+      [12],
+    );
+
+    expect(detectTypes(fixes)).toEqual([]);
+  });
+
+  it.each([
+    [20, 47, []],
+    [20, 40, ['harsh_brake']],
+    [180, 47, ['harsh_brake']],
+  ])(
+    '%d s after a minute of poor reception, 60 → %d km/h gives %j',
+    (delayS, toKmh, expected) => {
+      const fixes = generateTrack([
+        ...repeatSpeed(60, 60 + delayS),
+        ...repeatSpeed(toKmh, 10),
+      ]).map((fix, index) => offsetFix(fix, index < 60 ? index % 2 : 0));
+
+      expect(detectTypes(fixes)).toEqual(expected);
+    },
+  );
 
   it('a launch whose position jumps further than its speed allows raises no event', () => {
     const fixes = generateTrack(padSpeeds([0, 15, 17, 19])).map((fix, index) =>

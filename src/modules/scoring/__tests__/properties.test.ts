@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp, round } from 'es-toolkit/math';
 import fc from 'fast-check';
 
 import { replayTrip } from '../../../../dev/replay/replay-trip';
@@ -62,6 +62,32 @@ it('matches the literal rule on any clean track', () => {
     PARAMETERS,
   );
 });
+
+it.each([5, 6, 7])(
+  'matches the literal rule with coordinates rounded to %d decimals',
+  decimalCount => {
+    fc.assert(
+      fc.property(
+        createSpeedsArbitrary(35),
+        fc.constantFrom(0, 0.5, 1),
+        (speedsKmh, endSpeedWeight) => {
+          const fixes = generateTrack(speedsKmh, { endSpeedWeight }).map(
+            fix => ({
+              ...fix,
+              lat: round(fix.lat, decimalCount),
+              lng: round(fix.lng, decimalCount),
+            }),
+          );
+
+          expect(replayTrip(fixes).events).toMatchObject(
+            applyLiteralRule(speedsKmh),
+          );
+        },
+      ),
+      PARAMETERS,
+    );
+  },
+);
 
 it('rejects no good fix because of one displaced fix', () => {
   const offsetM = fc.oneof(

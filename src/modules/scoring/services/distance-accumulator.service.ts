@@ -5,6 +5,8 @@ import type { AcceptedFix, TrackSample } from '../interfaces/track.interface';
 
 /** Fixes of a parked vehicle stay within this distance of where it stopped. */
 const DRIFT_RADIUS_M = 40;
+/** The radius grows at this rate, because a longer stop meets larger position errors. */
+const DRIFT_GROWTH_MPS = 0.1;
 const MIN_OUTSIDE_FIX_COUNT = 3;
 /** Not even one fix drifts this far: the vehicle moved during a gap. */
 const MAX_EXCURSION_M = 250;
@@ -42,10 +44,15 @@ export function createDistanceAccumulator(): DistanceAccumulator {
     const distanceM = isMoving
       ? incomingLeg.distanceM
       : calculateDistanceM(lastCounted, point);
-    outsideFixCount = distanceM > DRIFT_RADIUS_M ? outsideFixCount + 1 : 0;
+    const elapsedS = (point.timestampMs - lastCounted.timestampMs) / 1_000;
+    const driftRadiusM = DRIFT_RADIUS_M + DRIFT_GROWTH_MPS * elapsedS;
+    outsideFixCount = distanceM > driftRadiusM ? outsideFixCount + 1 : 0;
+    // `nextSpeedKmh` is not checked for spikes yet, so it cannot cause a departure alone.
     const hasMovingSpeed = isMoving
       ? meanSpeedKmh >= MIN_MOVING_SPEED_KMH
-      : isSpeedReported && meanSpeedKmh >= MIN_DEPARTURE_SPEED_KMH;
+      : isSpeedReported &&
+        speedKmh >= MIN_MOVING_SPEED_KMH &&
+        meanSpeedKmh >= MIN_DEPARTURE_SPEED_KMH;
     isMoving =
       hasMovingSpeed ||
       outsideFixCount >= MIN_OUTSIDE_FIX_COUNT ||

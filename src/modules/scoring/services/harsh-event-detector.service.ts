@@ -3,10 +3,12 @@ import type { TrackSample } from '../interfaces/track.interface';
 import { createEvent, extendEvent } from '../utils/event.util';
 import {
   estimateSpeedErrorKmh,
+  MAX_SCATTER_ERROR_KMH,
   measureStep,
   type SpeedStep,
 } from '../utils/speed-step.util';
 import { calculateSeverity, SPEED_ROUNDING_KMH } from '../utils/threshold.util';
+import { createReceptionMonitor } from './reception-monitor.service';
 
 const STEP_MS = 1_000;
 const SUSTAINED_STEP_MS = 2_000;
@@ -38,8 +40,17 @@ export function createHarshEventDetector(
   const minRateKmhPerS = thresholdKmhPerS + SPEED_ROUNDING_KMH;
   const samples: TrackSample[] = [];
   const manoeuvres: { harsh_brake?: Manoeuvre; harsh_accel?: Manoeuvre } = {};
+  const receptionMonitor = createReceptionMonitor();
+  /** The step that ends at the newest sample. It is evaluated one sample later. */
+  let newestStep: SpeedStep | null = null;
+  let isPositionFrozen = false;
+  /** Braking within 0 m is a stop or a lost signal. The next new position tells which. */
+  let pendingStop: SpeedStep | null = null;
 
   function isConfirmed(step: SpeedStep, endIndex: number): boolean {
+    if (step.isSpeedReported && receptionMonitor.isClean()) {
+      return true;
+    }
     const direction = Math.sign(step.rateKmhPerS);
     const windowSteps = samples
       .slice(1)
@@ -60,11 +71,16 @@ export function createHarshEventDetector(
     }
 
     const errorKmh = estimateSpeedErrorKmh(windowSteps);
+    // A stale speed catches up in one step, so a single step must also clear the baseline.
+    const stepErrorKmh = Math.max(
+      errorKmh,
+      receptionMonitor.getBaselineErrorKmh(),
+    );
     // A change that lasts 2 s is twice as large, against the same error.
     const sustainedRateKmhPerS =
       measureStep(samples, endIndex, SUSTAINED_STEP_MS)?.rateKmhPerS ?? 0;
     return (
-      direction * step.rateKmhPerS - errorKmh > minRateKmhPerS ||
+      direction * step.rateKmhPerS - stepErrorKmh > minRateKmhPerS ||
       direction * sustainedRateKmhPerS - errorKmh / 2 > minRateKmhPerS
     );
   }
@@ -91,20 +107,43 @@ export function createHarshEventDetector(
     onEvent(manoeuvre.event);
   }
 
-  function evaluateStep(endIndex: number): void {
-    const step = measureStep(samples, endIndex, STEP_MS);
+  function resolvePendingStop(isRealStop: boolean): void {
+    if (pendingStop && isRealStop) {
+      recordStep(pendingStop);
+    }
+    pendingStop = null;
+  }
+
+  function evaluateStep(step: SpeedStep | null, endIndex: number): void {
+    // A frozen position that then jumps was a gap, whatever speeds were reported in it.
+    const isGap =
+      !step || (isPositionFrozen && step.mismatchKmh > MAX_SCATTER_ERROR_KMH);
+    isPositionFrozen = step?.distanceM === 0;
+    if (!isPositionFrozen) {
+      resolvePendingStop(!isGap);
+    }
     if (
-      step &&
-      Math.abs(step.rateKmhPerS) > minRateKmhPerS &&
-      isConfirmed(step, endIndex)
+      isGap ||
+      Math.abs(step.rateKmhPerS) <= minRateKmhPerS ||
+      !isConfirmed(step, endIndex)
     ) {
+      return;
+    }
+    if (isPositionFrozen && step.rateKmhPerS < 0) {
+      pendingStop = step;
+    } else {
       recordStep(step);
     }
   }
 
   function addSample(sample: TrackSample): void {
     samples.push(sample);
-    evaluateStep(samples.length - 2);
+    const previousStep = newestStep;
+    newestStep = measureStep(samples, samples.length - 1, STEP_MS);
+    if (newestStep) {
+      receptionMonitor.addStep(newestStep);
+    }
+    evaluateStep(previousStep, samples.length - 2);
     while (
       sample.point.timestampMs - samples[0].point.timestampMs >
       WINDOW_MS - STEP_MS
@@ -114,7 +153,9 @@ export function createHarshEventDetector(
   }
 
   function flush(): void {
-    evaluateStep(samples.length - 1);
+    evaluateStep(newestStep, samples.length - 1);
+    resolvePendingStop(true);
+    newestStep = null;
     samples.length = 0;
   }
 

@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit/math';
 
 import type { Fix } from '../../../core/interfaces/location.interface';
+import { MIN_MOVING_SPEED_KMH } from '../constants/scoring.constant';
 import type { AcceptedFix, Leg } from '../interfaces/track.interface';
 import { getReportedSpeedKmh, measureLeg } from '../utils/fix.util';
 
@@ -38,6 +39,8 @@ export function createPositionFilter(
   onAccept: (accepted: AcceptedFix) => void,
 ): PositionFilter {
   let lastAccepted: Fix | null = null;
+  /** The first of the consecutive fixes at exactly the position of `lastAccepted`. */
+  let firstAtPosition: Fix | null = null;
   /** Reachable from `lastAccepted` but not from each other: at most one is right. */
   let candidates: Candidate[] = [];
   /** Consecutive fixes that are reachable from each other but not from `lastAccepted`. */
@@ -59,10 +62,24 @@ export function createPositionFilter(
     }
     if (best) {
       lastAccepted = best.fix;
+      if (best.incomingLeg?.distanceM !== 0) {
+        firstAtPosition = best.fix;
+      }
       candidates = [];
       onAccept(best);
     }
     return best;
+  }
+
+  /**
+   * A receiver that loses its signal may repeat its last position. A vehicle that was
+   * moving there has had the whole outage to reach `fix`.
+   */
+  function measureOutageLeg(fix: Fix): Leg | null {
+    return firstAtPosition &&
+      (getReportedSpeedKmh(firstAtPosition) ?? 0) >= MIN_MOVING_SPEED_KMH
+      ? measureLeg(firstAtPosition, fix)
+      : null;
   }
 
   function addOutlier(fix: Fix): void {
@@ -85,9 +102,13 @@ export function createPositionFilter(
       return;
     }
     const confirmed = acceptBestCandidate(fix);
-    const incomingLeg = confirmed
-      ? confirmed.outgoingLeg
-      : lastAccepted && measureLeg(lastAccepted, fix);
+    if (confirmed) {
+      outliers = [];
+      candidates = [{ fix, incomingLeg: confirmed.outgoingLeg }];
+      return;
+    }
+    const incomingLeg =
+      lastAccepted && (measureLeg(lastAccepted, fix) ?? measureOutageLeg(fix));
     if (lastAccepted && !incomingLeg) {
       addOutlier(fix);
       return;

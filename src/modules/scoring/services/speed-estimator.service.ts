@@ -17,7 +17,10 @@ const MIN_TRAVEL_DISTANCE_M = 20;
 const MIN_TRAVEL_STRAIGHTNESS = 0.9;
 /** A reported speed this many times above or below that of the positions is wrong. */
 const CONTRADICTION_FACTOR = 2.5;
-const MIN_SPIKE_KMH = 8;
+/** Rounded coordinates alone can cause a smaller difference between speeds and positions. */
+const MIN_FAULT_KMH = 6;
+/** The positions must show this share of a dip or peak for it to be real. */
+const MIN_SPIKE_SHARE_IN_POSITIONS = 2 / 3;
 /** Losing and regaining this much in consecutive seconds takes 1.3 g each way. */
 const IMPOSSIBLE_SPIKE_KMH = 45;
 
@@ -29,6 +32,21 @@ interface SpeedEstimator {
 
 function calculateMedian(a: number, b: number, c: number): number {
   return Math.max(Math.min(a, b), Math.min(Math.max(a, b), c));
+}
+
+/** A speed with only one known neighbour is a spike if physics and the positions both rule it out. */
+function isEdgeSpike(
+  speedKmh: number,
+  neighbourSpeedKmh: number | null,
+  leg: Leg | null,
+): boolean {
+  return (
+    neighbourSpeedKmh !== null &&
+    leg !== null &&
+    leg.durationMs <= MAX_FIX_INTERVAL_MS &&
+    Math.abs(speedKmh - neighbourSpeedKmh) > IMPOSSIBLE_SPIKE_KMH &&
+    Math.abs(leg.speedKmh - neighbourSpeedKmh) < MIN_FAULT_KMH
+  );
 }
 
 /** A speed that the next fix reverses, and that the positions or physics rule out. */
@@ -43,13 +61,16 @@ function isSpike(
     !incomingLeg ||
     !outgoingLeg
   ) {
-    return false;
+    return (
+      isEdgeSpike(speedKmh, previousSpeedKmh, incomingLeg) ||
+      isEdgeSpike(speedKmh, nextSpeedKmh, outgoingLeg)
+    );
   }
   const spikeKmh =
     speedKmh - calculateMedian(previousSpeedKmh, speedKmh, nextSpeedKmh);
   if (
-    Math.abs(spikeKmh) < MIN_SPIKE_KMH ||
-    Math.max(incomingLeg.durationMs, outgoingLeg.durationMs) >
+    Math.abs(spikeKmh) < MIN_FAULT_KMH ||
+    Math.min(incomingLeg.durationMs, outgoingLeg.durationMs) >
       MAX_FIX_INTERVAL_MS
   ) {
     return false;
@@ -62,7 +83,8 @@ function isSpike(
     nextSpeedKmh;
   return (
     Math.abs(spikeKmh) > IMPOSSIBLE_SPIKE_KMH ||
-    spikeInPositionsKmh / spikeKmh < 0.5
+    (spikeInPositionsKmh / spikeKmh < MIN_SPIKE_SHARE_IN_POSITIONS &&
+      Math.abs(spikeKmh - spikeInPositionsKmh) >= MIN_FAULT_KMH)
   );
 }
 
@@ -74,6 +96,7 @@ function contradictsLeg(
 ): boolean {
   return (
     leg !== null &&
+    Math.abs(leg.speedKmh - speedKmh) >= MIN_FAULT_KMH &&
     (leg.speedKmh > CONTRADICTION_FACTOR * Math.max(speedKmh, otherSpeedKmh) ||
       leg.speedKmh < Math.min(speedKmh, otherSpeedKmh) / CONTRADICTION_FACTOR)
   );
@@ -93,6 +116,7 @@ export function createSpeedEstimator(): SpeedEstimator {
   function isTravelling(fix: Fix): boolean {
     if (
       history.length < 2 ||
+      fix.timestampMs - history[0].point.timestampMs < TRAVEL_WINDOW_MS ||
       lastStationaryLegMs > history[0].point.timestampMs
     ) {
       return false;

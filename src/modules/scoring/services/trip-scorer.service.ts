@@ -31,6 +31,8 @@ const MAX_MOTION_INTERVAL_MS = 200;
 const MAX_POINT_AGE_MS = 5_000;
 /** A collision can throw the phone from its mount, which must not cost points. */
 const IMPACT_GRACE_PERIOD_MS = 30_000;
+/** Shared by all outputs, because nearly every one has no event and no impact. */
+const EMPTY_LIST: readonly never[] = [];
 
 function isUsableSample({
   timestampMs,
@@ -57,8 +59,8 @@ export function createTripScorer(options: ScoringOptions): TripScorer {
     lastMovementMs: null,
   };
   let points: RoutePoint[] = [];
-  let events: ScoredEvent[] = [];
-  let impacts: Impact[] = [];
+  let events: readonly ScoredEvent[] = EMPTY_LIST;
+  let impacts: readonly Impact[] = EMPTY_LIST;
   let lastMotionSampleMs = Infinity;
   let lastImpactMs = -Infinity;
 
@@ -75,12 +77,12 @@ export function createTripScorer(options: ScoringOptions): TripScorer {
   const impactDetector = createImpactDetector(handleImpact);
 
   function handleEvent(event: ScoredEvent): void {
-    events.push(event);
+    events = [...events, event];
   }
 
   function handleImpact(impact: Impact): void {
     lastImpactMs = impact.timestampMs;
-    impacts.push(impact);
+    impacts = [...impacts, impact];
   }
 
   function handleAcceptedFix(accepted: AcceptedFix): void {
@@ -120,8 +122,8 @@ export function createTripScorer(options: ScoringOptions): TripScorer {
   function takeOutput(): ScorerOutput {
     const output = { points, events, impacts };
     points = [];
-    events = [];
-    impacts = [];
+    events = EMPTY_LIST;
+    impacts = EMPTY_LIST;
     return output;
   }
 

@@ -15,12 +15,13 @@ const TIMING_TOLERANCE = 0.015;
 const ERROR_PER_MISMATCH = 1.5;
 /** Net mismatch divided by total mismatch: near 1 for a lagging speed, near 0 for scattered positions. */
 const MIN_BIAS_RATIO = 0.7;
-const MAX_SCATTER_ERROR_KMH = 7;
+export const MAX_SCATTER_ERROR_KMH = 7;
 
 /** The change of speed between two samples. */
 export interface SpeedStep {
   start: PointWithSpeed;
   end: PointWithSpeed;
+  distanceM: number;
   /** Negative when braking. */
   rateKmhPerS: number;
   isSpeedReported: boolean;
@@ -57,29 +58,23 @@ export function measureStep(
   if (intervalMs > MAX_FIX_INTERVAL_MS || !hasSpeed(start) || !hasSpeed(end)) {
     return null;
   }
-  const positionSpeedKmh = calculateSpeedKmh(
-    last.pathLengthM - first.pathLengthM,
-    intervalMs,
-  );
-  const excessKmh =
-    positionSpeedKmh -
-    clamp(
-      positionSpeedKmh,
-      Math.min(start.speedKmh, end.speedKmh),
-      Math.max(start.speedKmh, end.speedKmh),
-    );
+  const distanceM = last.pathLengthM - first.pathLengthM;
+  const positionSpeedKmh = calculateSpeedKmh(distanceM, intervalMs);
   const toleranceKmh = Math.max(
     POSITION_ROUNDING_KMH,
     TIMING_TOLERANCE * positionSpeedKmh,
   );
+  const minKmh = Math.min(start.speedKmh, end.speedKmh) - toleranceKmh;
+  const maxKmh = Math.max(start.speedKmh, end.speedKmh) + toleranceKmh;
   return {
     start,
     end,
+    distanceM,
     // A change within less than a second is not extrapolated to a whole second.
     rateKmhPerS:
       (end.speedKmh - start.speedKmh) / Math.max(1, intervalMs / 1_000),
     isSpeedReported: first.isSpeedReported && last.isSpeedReported,
-    mismatchKmh: excessKmh - clamp(excessKmh, -toleranceKmh, toleranceKmh),
+    mismatchKmh: positionSpeedKmh - clamp(positionSpeedKmh, minKmh, maxKmh),
   };
 }
 

@@ -132,6 +132,20 @@ describe('a report', () => {
     );
   });
 
+  it('attributes no more than 100 points to a trip that scored 0', async () => {
+    const { id: tripId } = await insertTripAt('2026-06-09T08:00', { score: 0 });
+    await insertTripAt('2026-06-10T08:00', { score: 100 });
+    await database
+      .insert(drivingEvents)
+      .values(
+        range(30).map(index => buildEvent({ tripId, timestampMs: index })),
+      );
+
+    const { eventSummaries } = await loadReport('week', WEDNESDAY);
+
+    expect(eventSummaries[0].pointsLost).toBeCloseTo(50);
+  });
+
   it('keeps a trip on the day where it was driven after the phone changes time zone', async () => {
     await insertTripAt('2026-06-07T20:00', {
       startDate: '2026-06-08',

@@ -1,4 +1,5 @@
-import { sumBy } from 'es-toolkit/math';
+import { groupBy } from 'es-toolkit/array';
+import { sum, sumBy } from 'es-toolkit/math';
 
 import type { Tone } from '../../../shared/theme';
 import { calculatePointsLost, EVENT_TYPES } from '../../scoring';
@@ -17,21 +18,37 @@ export function calculateRatePer100Km(
   return (eventCount / distanceM) * 100_000;
 }
 
+/** The points that each event of one trip cost it. They share 100 if the score stopped at 0. */
+function attributeTripPoints(
+  tripEvents: readonly ReportEvent[],
+): { event: ReportEvent; pointsLost: number }[] {
+  const penalties = tripEvents.map(({ type, tripDistanceM }) =>
+    calculatePointsLost(type, tripDistanceM),
+  );
+  const scale = Math.min(1, 100 / sum(penalties));
+  return tripEvents.map((event, index) => ({
+    event,
+    pointsLost: penalties[index] * scale,
+  }));
+}
+
 /** One summary for each event type. `distanceM` is that of all the period's scored trips. */
 export function summarizeEvents(
   events: readonly ReportEvent[],
   distanceM: number,
 ): EventTypeSummary[] {
+  const costs = Object.values(groupBy(events, event => event.tripId)).flatMap(
+    attributeTripPoints,
+  );
   return EVENT_TYPES.map(type => {
-    const matchingEvents = events.filter(event => event.type === type);
+    const matchingCosts = costs.filter(({ event }) => event.type === type);
     return {
       type,
-      eventCount: matchingEvents.length,
+      eventCount: matchingCosts.length,
       pointsLost: sumBy(
-        matchingEvents,
-        ({ tripDistanceM }) =>
-          (calculatePointsLost(type, tripDistanceM) * tripDistanceM) /
-          distanceM,
+        matchingCosts,
+        ({ event, pointsLost }) =>
+          (pointsLost * event.tripDistanceM) / distanceM,
       ),
     };
   });

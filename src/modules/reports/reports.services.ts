@@ -25,6 +25,6 @@ export function createReportServices({
   const reportRepository = createReportRepository(database);
   return {
     reportRepository,
-    reports: createReportService(reportRepository, feedback.daySummaries),
+    reports: createReportService(reportRepository, feedback),
   };
 }

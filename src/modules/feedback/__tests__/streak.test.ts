@@ -48,6 +48,16 @@ describe('the current streak', () => {
   });
 });
 
+it('finds the dates of the current streak', async () => {
+  const { streaks } = await createHistory([[60], [90], [90], []]);
+
+  expect(await streaks.findCurrentStreak(TODAY)).toEqual({
+    fromDate: '2026-12-31',
+    toDate: '2027-01-01',
+    dayCount: 2,
+  });
+});
+
 it('finds the best streak anywhere in the history', async () => {
   const { daySummaries } = await createHistory([
     [90],

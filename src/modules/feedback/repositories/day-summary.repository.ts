@@ -12,11 +12,15 @@ import {
 
 import type { Database } from '../../../core/database/database';
 import { type Trip, trips } from '../../../core/database/schema';
+import type { LocalDate } from '../../../shared/utils/local-date.util';
+import { MIN_STREAK_SCORE } from '../constants/feedback.constant';
 import type { DateRange, DaySummary } from '../interfaces/feedback.interface';
 
 export interface DaySummaryRepository {
   /** In date order. Without `range`, every day. */
   listDays(range?: DateRange): Promise<DaySummary[]>;
+  /** The length of the streak that ends on `lastDate`: 0 unless that day counts. */
+  countStreakDays(lastDate: LocalDate): Promise<number>;
   /** The lowest score among the trips that started before `trip` on its day. */
   findEarlierMinScore(
     trip: Pick<Trip, 'startDate' | 'startedAt'>,
@@ -49,6 +53,22 @@ export function createDaySummaryRepository(
         .where(buildScoredTripCondition(range))
         .groupBy(trips.startDate)
         .orderBy(trips.startDate);
+    },
+
+    async countStreakDays(lastDate) {
+      // One index lookup for each day of the streak, however long the history is.
+      const [[dayCount]] = await database.values<[number]>(sql`
+        with recursive streak(julian_day) as (
+          select julianday(${lastDate})
+          union all
+          select julian_day - 1 from streak
+          where (
+            select min(${trips.score}) from ${trips}
+            where ${trips.startDate} = date(julian_day)
+          ) >= ${MIN_STREAK_SCORE}
+        )
+        select count(*) - 1 from streak`);
+      return dayCount;
     },
 
     async findEarlierMinScore({ startDate, startedAt }) {

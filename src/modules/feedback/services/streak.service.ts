@@ -3,16 +3,13 @@ import {
   addLocalDays,
   type LocalDate,
 } from '../../../shared/utils/local-date.util';
-import type {
-  DaySummary,
-  StreakEffect,
-} from '../interfaces/feedback.interface';
+import type { Streak, StreakEffect } from '../interfaces/feedback.interface';
 import type { DaySummaryRepository } from '../repositories/day-summary.repository';
-import { findCurrentStreak, getStreakEffect } from '../utils/streak.util';
-
-const INITIAL_WINDOW_DAY_COUNT = 32;
+import { getStreakEffect } from '../utils/streak.util';
 
 export interface StreakService {
+  /** The streak that reaches `today`, or yesterday while `today` has no scored trip. */
+  findCurrentStreak(today: LocalDate): Promise<Streak | null>;
   countCurrentDays(today: LocalDate): Promise<number>;
   /** Null for an unscored trip. */
   findTripEffect(
@@ -23,28 +20,23 @@ export interface StreakService {
 export function createStreakService(
   daySummaries: DaySummaryRepository,
 ): StreakService {
-  /** Widens the window until it holds the whole streak, so the cost follows the streak and not the history. */
-  async function listRecentDays(
-    toDate: LocalDate,
-    dayCount = INITIAL_WINDOW_DAY_COUNT,
-  ): Promise<DaySummary[]> {
-    const fromDate = addLocalDays(toDate, -dayCount);
-    const days = await daySummaries.listDays({ fromDate, toDate });
-    return findCurrentStreak(days, toDate)?.fromDate === fromDate
-      ? listRecentDays(toDate, dayCount * 4)
-      : days;
-  }
-
-  async function countDaysEndingOn(date: LocalDate): Promise<number> {
-    const streak = findCurrentStreak(await listRecentDays(date), date);
-    return streak?.toDate === date ? streak.dayCount : 0;
+  async function findCurrentStreak(today: LocalDate): Promise<Streak | null> {
+    const [todaySummary] = await daySummaries.listDays({
+      fromDate: today,
+      toDate: today,
+    });
+    const toDate = todaySummary ? today : addLocalDays(today, -1);
+    const dayCount = await daySummaries.countStreakDays(toDate);
+    return dayCount > 0
+      ? { fromDate: addLocalDays(toDate, 1 - dayCount), toDate, dayCount }
+      : null;
   }
 
   return {
+    findCurrentStreak,
+
     async countCurrentDays(today) {
-      return (
-        findCurrentStreak(await listRecentDays(today), today)?.dayCount ?? 0
-      );
+      return (await findCurrentStreak(today))?.dayCount ?? 0;
     },
 
     async findTripEffect(trip) {
@@ -54,7 +46,7 @@ export function createStreakService(
       return getStreakEffect({
         score: trip.score,
         earlierMinScore: await daySummaries.findEarlierMinScore(trip),
-        previousDayCount: await countDaysEndingOn(
+        previousDayCount: await daySummaries.countStreakDays(
           addLocalDays(trip.startDate, -1),
         ),
       });

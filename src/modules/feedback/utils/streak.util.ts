@@ -1,7 +1,4 @@
-import {
-  addLocalDays,
-  type LocalDate,
-} from '../../../shared/utils/local-date.util';
+import type { LocalDate } from '../../../shared/utils/local-date.util';
 import { MIN_STREAK_SCORE } from '../constants/feedback.constant';
 import type {
   DaySummary,
@@ -35,21 +32,6 @@ function findStreaks(days: readonly DayScore[]): Streak[] {
     }
   }
   return streaks;
-}
-
-/** The streak that reaches `today`, or yesterday while `today` has no scored trip. */
-export function findCurrentStreak(
-  days: readonly DayScore[],
-  today: LocalDate,
-): Streak | null {
-  const lastDate = days.some(day => day.date === today)
-    ? today
-    : addLocalDays(today, -1);
-  return (
-    findStreaks(days).find(
-      streak => streak.fromDate <= lastDate && lastDate <= streak.toDate,
-    ) ?? null
-  );
 }
 
 /** The longest streak, and the latest of equals. */

@@ -1,8 +1,5 @@
 import { createUnitFormatter } from '../../../shared/utils/unit-formatter.util';
-import {
-  findBestStreak,
-  findCurrentStreak,
-} from '../../feedback/utils/streak.util';
+import { findBestStreak } from '../../feedback/utils/streak.util';
 import { ratePointsLost } from '../utils/event-summary.util';
 import { getPeriod } from '../utils/period.util';
 import { selectRouteExcerpt } from '../utils/route-excerpt.util';
@@ -17,7 +14,7 @@ it('marks each day of the calendar, in rows that start on Monday', () => {
   }));
   const history = {
     days,
-    current: findCurrentStreak(days, '2027-01-08'),
+    current: { fromDate: '2027-01-07', toDate: '2027-01-08', dayCount: 2 },
     best: findBestStreak(days),
   };
 

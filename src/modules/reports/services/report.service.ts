@@ -1,13 +1,10 @@
 import type { LocalDate } from '../../../shared/utils/local-date.util';
+import type { FeedbackServices } from '../../feedback/feedback.services';
 import type {
   DateRange,
   DaySummary,
 } from '../../feedback/interfaces/feedback.interface';
-import type { DaySummaryRepository } from '../../feedback/repositories/day-summary.repository';
-import {
-  findBestStreak,
-  findCurrentStreak,
-} from '../../feedback/utils/streak.util';
+import { findBestStreak } from '../../feedback/utils/streak.util';
 import { calculateTotals } from '../../feedback/utils/totals.util';
 import type { Report, StreakHistory } from '../interfaces/report.interface';
 import type { ReportRepository } from '../repositories/report.repository';
@@ -22,7 +19,7 @@ export interface ReportService {
 
 export function createReportService(
   reportRepository: ReportRepository,
-  daySummaries: DaySummaryRepository,
+  { daySummaries, streaks }: FeedbackServices,
 ): ReportService {
   async function loadPeriodData(
     range: DateRange,
@@ -58,7 +55,7 @@ export function createReportService(
       const days = await daySummaries.listDays();
       return {
         days,
-        current: findCurrentStreak(days, today),
+        current: await streaks.findCurrentStreak(today),
         best: findBestStreak(days),
       };
     },

@@ -2,7 +2,6 @@ from unittest.mock import Mock
 
 import pytest
 from argon2 import PasswordHasher, profiles
-from flask.testing import FlaskClient
 from kombu.exceptions import OperationalError
 from sqlalchemy import Engine, event
 
@@ -12,16 +11,9 @@ from clearmile.database import db
 from clearmile.extensions import limiter, mail
 from clearmile.task_queue import AppContextTask
 from tests.accounts import create_account
+from tests.isolated_client import IsolatedClient
 from tests.stored_data import populate_account
 from tests.uploads import SyncClient
-
-
-class IsolatedClient(FlaskClient):
-    """Gives each request its own database session, so that a missing commit fails the test."""
-
-    def open(self, *args, **kwargs):
-        with self.application.app_context():
-            return super().open(*args, **kwargs)
 
 
 @event.listens_for(Engine, "connect")

@@ -52,9 +52,10 @@ class SessionState(StrEnum):
 
 class LiveSession(Model):
     __tablename__ = "live_sessions"
+    __table_args__ = (Index(None, "driver_id", "state"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
     # No foreign keys: a session starts before its trip, and possibly its vehicle, has synced.
     trip_id: Mapped[UUID]
     vehicle_id: Mapped[UUID]

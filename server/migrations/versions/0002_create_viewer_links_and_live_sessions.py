@@ -32,7 +32,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_live_sessions")),
     )
     with op.batch_alter_table("live_sessions", schema=None) as batch_op:
-        batch_op.create_index(batch_op.f("ix_live_sessions_driver_id"), ["driver_id"], unique=False)
+        batch_op.create_index(
+            batch_op.f("ix_live_sessions_driver_id_state"), ["driver_id", "state"], unique=False
+        )
         batch_op.create_index(batch_op.f("ix_live_sessions_state"), ["state"], unique=False)
 
     op.create_table(
@@ -88,6 +90,6 @@ def downgrade() -> None:
     op.drop_table("viewer_links")
     with op.batch_alter_table("live_sessions", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_live_sessions_state"))
-        batch_op.drop_index(batch_op.f("ix_live_sessions_driver_id"))
+        batch_op.drop_index(batch_op.f("ix_live_sessions_driver_id_state"))
 
     op.drop_table("live_sessions")

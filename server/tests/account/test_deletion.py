@@ -61,6 +61,22 @@ def test_purge_is_retried_after_a_file_error(client, account, monkeypatch):
     assert read_all_files() == {}
 
 
+def test_purge_commits_between_batches_of_trips(client, phone, monkeypatch):
+    for _ in range(3):
+        phone.create_trip()
+    committed_trip_counts = []
+
+    def record_trip_count(_duration_s):
+        committed_trip_counts.append(sum(row[0] == "trips" for row in read_all_rows()))
+
+    monkeypatch.setattr("clearmile.account.tasks.TRIPS_PER_BATCH", 2)
+    monkeypatch.setattr("time.sleep", record_trip_count)
+
+    delete_account(client, phone.account)
+
+    assert committed_trip_counts == [1, 0]
+
+
 @pytest.mark.usefixtures("records", "unreachable_broker")
 class TestDeletionWithoutRedis:
     def test_tokens_end_immediately(self, client, account):

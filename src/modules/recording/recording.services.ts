@@ -6,7 +6,7 @@ import { createRecovery, type Recovery } from './services/recovery.service';
 import { createSegmentMaintenance } from './services/segment-maintenance.service';
 import { waitWithTimeout } from './utils/timeout.util';
 
-/** After this the app opens, and recovery continues behind the first screen. */
+/** After this the app opens, and recovery continues in the background. */
 const LAUNCH_TIMEOUT_MS = 3_000;
 
 export interface RecordingServices {

@@ -5,6 +5,7 @@ export type { LatLng };
 const EARTH_RADIUS_M = 6_371_008.8;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+export const KMH_PER_MPS = 3.6;
 
 /** Haversine distance. */
 export function calculateDistanceM(from: LatLng, to: LatLng): number {

@@ -4,7 +4,7 @@ import { isDiskFull } from '../../storage/utils/storage-usage.util';
 
 const POLL_INTERVAL_MS = 5_000;
 
-export interface DeviceConditions {
+interface DeviceConditions {
   hasLocationPermission: boolean;
   hasCameraPermission: boolean;
   hasMicrophonePermission: boolean;

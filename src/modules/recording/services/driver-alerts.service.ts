@@ -11,7 +11,7 @@ const ALERT_DURATION_MS = 4_000;
 /** The scorer confirms an event from later fixes, so one can surface after a tunnel. */
 const MAX_EVENT_AGE_MS = 10_000;
 
-export interface DriverAlerts {
+interface DriverAlerts {
   currentAlert: ReadonlyObservable<DriverAlert | null>;
   showEventAlert(event: ScoredEvent): void;
   showIncidentAlert(source: Incident['source'], hasVideo: boolean): void;

@@ -1,16 +1,15 @@
 import { executeBatch } from '../../../core/database/database';
 import type { TrackOverview, Trip } from '../../../core/database/schema';
+import { KMH_PER_MPS } from '../../../shared/utils/geo.util';
 import { calculateScore } from '../../scoring';
 import type { RecordingDependencies } from '../interfaces/recording-dependencies.interface';
 import { findVideoEndMs } from '../repositories/segment.repository';
 import {
   buildOverviewInsert,
-  buildUnfinishedTripUpdate,
   listEventTypes,
-} from '../repositories/trip.repository';
+} from '../repositories/track.repository';
+import { buildUnfinishedTripUpdate } from '../repositories/trip.repository';
 import type { TrackAnalysis } from './track-analyzer.service';
-
-const KMH_PER_METRE_PER_SECOND = 3.6;
 
 interface Finalisation {
   trip: Pick<Trip, 'id' | 'vehicleId' | 'startedAt'>;
@@ -73,8 +72,7 @@ export async function finaliseTrip(
       distanceM,
       durationS,
       maxSpeedKmh,
-      avgSpeedKmh:
-        durationS > 0 ? (distanceM / durationS) * KMH_PER_METRE_PER_SECOND : 0,
+      avgSpeedKmh: durationS > 0 ? (distanceM / durationS) * KMH_PER_MPS : 0,
       score: calculateScore({ events, distanceM, durationS }),
       thumbnailRoute: analysis.thumbnailRoute,
     }),

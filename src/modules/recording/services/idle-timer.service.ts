@@ -12,7 +12,7 @@ interface IdleInput {
 }
 
 /** Counts the time for which GPS has shown the vehicle stationary since it last moved. */
-export interface IdleTimer {
+interface IdleTimer {
   advanceTimer(input: IdleInput): IdleState;
   resetTimer(): void;
 }

@@ -15,7 +15,7 @@ export type IncidentTrigger = Pick<
   'source' | 'timestampMs' | 'peakG'
 >;
 
-export interface IncidentRecorder {
+interface IncidentRecorder {
   /** Stores the incident and protects the segments that exist so far. */
   recordIncident(trigger: IncidentTrigger, position: LatLng | null): void;
   /** Returns true once per impact, when the open segment is due to be closed. */

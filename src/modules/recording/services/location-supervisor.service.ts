@@ -12,7 +12,7 @@ import { waitWithTimeout } from '../utils/timeout.util';
 const RETRY_DELAY_MS = 5_000;
 const CALL_TIMEOUT_MS = 10_000;
 
-export interface LocationSupervisor {
+interface LocationSupervisor {
   /** Starts tracking, and starts it again after a failure or once the permission is back. */
   superviseTracking(nowMs: number, hasPermission: boolean): void;
   requestRestart(): void;

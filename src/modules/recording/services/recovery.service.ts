@@ -1,27 +1,14 @@
-import { keyBy } from 'es-toolkit/array';
-
-import { executeBatch } from '../../../core/database/database';
 import type { Trip } from '../../../core/database/schema';
 import {
   createObservable,
   type ReadonlyObservable,
 } from '../../../core/state/observable';
-import { buildTripProtectionUpdate } from '../../trips/repositories/segment-protection.repository';
-import { createTrackRepository } from '../../trips/repositories/track.repository';
 import { STATUS_NOTIFICATION_ID } from '../constants/notification.constant';
 import type { RecordingDependencies } from '../interfaces/recording-dependencies.interface';
-import { listIncidents } from '../repositories/incident.repository';
-import { findVideoEndMs } from '../repositories/segment.repository';
-import {
-  buildEventUpsert,
-  findTrip,
-  listUnfinishedTrips,
-} from '../repositories/trip.repository';
+import { findTrip, listUnfinishedTrips } from '../repositories/trip.repository';
 import { startTimeout } from '../utils/timeout.util';
-import { finaliseTrip } from './finalisation.service';
 import { reconcileSegments } from './reconciliation.service';
-import { buildSegmentRecovery } from './segment-recovery.service';
-import { createTrackAnalyzer, getEventKey } from './track-analyzer.service';
+import { recoverTrip } from './trip-recovery.service';
 
 const RECOVERED_TRIP_KEY = 'recording.recoveredTripId';
 /** Doubles with each failure, because each attempt rescores the trip. */
@@ -34,46 +21,11 @@ export interface Recovery {
   findRecoveredTrip(): Promise<Trip | null>;
   acknowledgeRecovery(): void;
   /**
-   * Must be called before a trip starts, and may run on beside one. Each step can be repeated after
+   * Must be called before a trip starts, and may run concurrently with it. Each step can be repeated after
    * a kill. Never rejects: a trip that cannot be finalised, as on a full disk, is retried later.
    */
   recoverTrips(): Promise<void>;
   stopRetries(): void;
-}
-
-async function recoverTrip(
-  dependencies: RecordingDependencies,
-  trip: Trip,
-): Promise<void> {
-  const { database } = dependencies;
-  const analyzer = createTrackAnalyzer(trip);
-  const fixes = await createTrackRepository(database).listFixes(trip.id);
-  const eventVersions = [
-    ...fixes.flatMap(fix => analyzer.addFix(fix).events),
-    ...analyzer.finish().events,
-  ];
-  const events = Object.values(keyBy(eventVersions, getEventKey));
-  const incidents = await listIncidents(database, trip.id);
-  const analysis = analyzer.buildAnalysis();
-  const lastActivityMs = Math.max(
-    trip.startedAt,
-    analysis.totals.lastPoint?.timestampMs ?? 0,
-    ...incidents.map(incident => incident.timestampMs),
-  );
-
-  await executeBatch(database, [
-    ...events.map(event => buildEventUpsert(database, trip.id, event)),
-    ...(await buildSegmentRecovery(dependencies, trip.id, lastActivityMs)),
-    buildTripProtectionUpdate(database, trip.id),
-  ]);
-
-  const videoEndMs = await findVideoEndMs(database, trip.id);
-  await finaliseTrip(dependencies, {
-    trip,
-    state: 'interrupted',
-    endedAt: Math.max(lastActivityMs, videoEndMs ?? 0),
-    analysis,
-  });
 }
 
 export function createRecovery(

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 
 import type { WriteStatement } from '../../../core/database/database';
 import type { VideoSegment } from '../../../core/database/schema';
-import { SEGMENT_DURATION_MS } from '../../trips/utils/incident-window.util';
+import { SEGMENT_DURATION_MS } from '../../trips/constants/trip.constant';
 import type { RecordingDependencies } from '../interfaces/recording-dependencies.interface';
 import {
   buildSegmentDelete,

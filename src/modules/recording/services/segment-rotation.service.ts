@@ -1,6 +1,6 @@
 import type { CameraSession } from '../../../core/interfaces/camera.interface';
 import type { Clock } from '../../../core/interfaces/clock.interface';
-import { SEGMENT_DURATION_MS } from '../../trips/utils/incident-window.util';
+import { SEGMENT_DURATION_MS } from '../../trips/constants/trip.constant';
 import type { SegmentStore } from './segment-store.service';
 import {
   createSegmentWriter,

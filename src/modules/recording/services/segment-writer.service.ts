@@ -3,7 +3,7 @@ import { clamp } from 'es-toolkit/math';
 
 import type { SegmentRecorder } from '../../../core/interfaces/camera.interface';
 import type { Clock } from '../../../core/interfaces/clock.interface';
-import { SEGMENT_DURATION_MS } from '../../trips/utils/incident-window.util';
+import { SEGMENT_DURATION_MS } from '../../trips/constants/trip.constant';
 import type { OpenSegment } from './segment-store.service';
 
 /** Encoders write in bursts up to a second apart. A longer interval means that writing has stopped. */
@@ -27,12 +27,12 @@ export function createSegmentWriter(
   recorder: SegmentRecorder,
   clock: Clock,
 ): SegmentWriter {
-  let start = Promise.resolve();
+  let startPromise = Promise.resolve();
   let hasStarted = false;
   let isStalled = false;
   let stopRequestedAtMs = Infinity;
   let resolveFinish: () => void = noop;
-  const finish = new Promise<void>(resolve => {
+  const finishPromise = new Promise<void>(resolve => {
     resolveFinish = resolve;
   });
 
@@ -56,7 +56,7 @@ export function createSegmentWriter(
     segment,
     async startWriting(onFinished) {
       segment.startedAt = clock.getNowMs();
-      start = recorder.startRecording(error => {
+      startPromise = recorder.startRecording(error => {
         const nowMs = clock.getNowMs();
         // A late callback must not count the time in which nothing was written.
         if (!isStalled) {
@@ -66,7 +66,7 @@ export function createSegmentWriter(
         resolveFinish();
         onFinished(error ?? detectEarlyFinish(nowMs));
       });
-      await start;
+      await startPromise;
       segment.startedAt = clock.getNowMs();
       hasStarted = true;
     },
@@ -74,7 +74,7 @@ export function createSegmentWriter(
       const isFirstRequest = stopRequestedAtMs === Infinity;
       stopRequestedAtMs = Math.min(stopRequestedAtMs, clock.getNowMs());
       try {
-        await start;
+        await startPromise;
       } catch {
         return;
       }
@@ -82,7 +82,7 @@ export function createSegmentWriter(
         // A rejection means that the recorder has finished, and its callback is under way.
         recorder.stopRecording().catch(noop);
       }
-      await finish;
+      await finishPromise;
     },
     pollGrowth(nowMs) {
       const recordedBytes = hasStarted ? recorder.getRecordedBytes() : 0;

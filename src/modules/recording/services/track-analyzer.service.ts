@@ -16,7 +16,7 @@ export interface TrackAnalysis extends TrackSummary {
 }
 
 /** A scorer that also builds the track overview. Recording and recovery feed it the same fixes. */
-export interface TrackAnalyzer extends TripScorer {
+interface TrackAnalyzer extends TripScorer {
   /** The cost does not depend on the number of fixes. */
   buildAnalysis(): TrackAnalysis;
 }

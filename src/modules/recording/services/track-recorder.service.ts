@@ -11,7 +11,7 @@ import type { TripContext } from '../interfaces/trip-context.interface';
 import {
   buildEventUpsert,
   buildFixInsert,
-} from '../repositories/trip.repository';
+} from '../repositories/track.repository';
 import {
   createTrackAnalyzer,
   getEventKey,
@@ -28,7 +28,7 @@ interface TrackListeners {
 }
 
 /** Scores and stores fixes and motion samples as they arrive. */
-export interface TrackRecorder {
+interface TrackRecorder {
   addFix(fix: Fix): void;
   addMotionSamples(samples: MotionSample[]): void;
   getTotals(): ScorerTotals;

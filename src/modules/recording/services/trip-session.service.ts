@@ -32,7 +32,7 @@ interface SessionOptions {
 }
 
 /** The sensors and the camera of one trip, from Record to Stop. */
-export interface TripSession extends Pick<
+interface TripSession extends Pick<
   ActiveTrip,
   'status' | 'readouts' | 'alert'
 > {

@@ -30,7 +30,7 @@ type CameraState =
   | { name: 'closing'; completion: Promise<void> };
 
 /** Keeps the camera recording whenever the conditions allow it. */
-export interface VideoSupervisor {
+interface VideoSupervisor {
   /** Opens, closes or restarts the camera as needed. Not to be called after `stopVideo`. */
   superviseVideo(
     conditions: VideoConditions,

@@ -6,7 +6,7 @@ const FAILURE_COUNT_TO_SUSPEND_AUDIO = 2;
 /** Trying audio again interrupts the video, so it is tried rarely. */
 const AUDIO_SUSPENSION_MS = 5 * 60_000;
 
-export interface CameraRetry {
+interface CameraRetry {
   failureCount: number;
   retryAtMs: number;
   audioSuspendedUntilMs: number;

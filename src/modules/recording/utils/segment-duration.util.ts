@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math';
 
 import type { VideoQuality } from '../../../core/interfaces/camera.interface';
 import { VIDEO_BITS_PER_SECOND } from '../../storage/constants/storage.constant';
-import { SEGMENT_DURATION_MS } from '../../trips/utils/incident-window.util';
+import { SEGMENT_DURATION_MS } from '../../trips/constants/trip.constant';
 
 /** Estimates the duration of a file whose end was never stored, from its size and bitrate. */
 export function estimateDurationMs(

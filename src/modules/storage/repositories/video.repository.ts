@@ -33,6 +33,7 @@ export interface VideoRepository {
 }
 
 const IS_LOCAL = isNotNull(videoSegments.localUri);
+const IS_FINISHED = ne(videoSegments.fileStatus, 'open');
 const JOINS_TRIP = eq(trips.id, videoSegments.tripId);
 
 function selectIsProtected(): SQL<boolean> {
@@ -54,13 +55,7 @@ export function createVideoRepository(database: Database): VideoRepository {
       })
       .from(videoSegments)
       .innerJoin(trips, JOINS_TRIP)
-      .where(
-        and(
-          condition,
-          ne(videoSegments.state, 'deleted'),
-          ne(videoSegments.fileStatus, 'open'),
-        ),
-      );
+      .where(and(condition, ne(videoSegments.state, 'deleted'), IS_FINISHED));
   }
 
   return {
@@ -84,7 +79,7 @@ export function createVideoRepository(database: Database): VideoRepository {
       const tripIds = database
         .select({ tripId: videoSegments.tripId })
         .from(videoSegments)
-        .where(and(IS_LOCAL, ne(videoSegments.fileStatus, 'open')));
+        .where(and(IS_LOCAL, IS_FINISHED));
       const [tripRows, segments] = await Promise.all([
         database
           .select()

@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit/array';
 
-import { SPARED_SEGMENT_COUNT } from '../constants/storage.constant';
+import { RETAINED_SEGMENT_COUNT } from '../constants/storage.constant';
 import type { LocalSegment } from '../interfaces/storage.interface';
 import { calculateUsage } from './storage-usage.util';
 
@@ -18,7 +18,7 @@ export function selectSegmentsToEvict({
   currentTripId,
 }: EvictionInput): LocalSegment[] {
   const { usedBytes, protectedBytes } = calculateUsage(segments);
-  const sparedTripId = protectedBytes > limitBytes ? currentTripId : null;
+  const exemptTripId = protectedBytes > limitBytes ? currentTripId : null;
   // The current trip is the newest even if the system clock has been set back since the others.
   const [currentSegments, earlierSegments] = partition(
     segments,
@@ -26,17 +26,17 @@ export function selectSegmentsToEvict({
   );
   const candidates = [...earlierSegments, ...currentSegments]
     .filter(segment => segment.fileStatus !== 'open')
-    .slice(0, -SPARED_SEGMENT_COUNT)
-    .filter(segment => !segment.isProtected && segment.tripId !== sparedTripId);
+    .slice(0, -RETAINED_SEGMENT_COUNT)
+    .filter(segment => !segment.isProtected && segment.tripId !== exemptTripId);
 
-  const selected: LocalSegment[] = [];
+  const selectedSegments: LocalSegment[] = [];
   let excessBytes = usedBytes - limitBytes;
   for (const segment of candidates) {
     if (excessBytes <= 0) {
       break;
     }
-    selected.push(segment);
+    selectedSegments.push(segment);
     excessBytes -= segment.sizeBytes;
   }
-  return selected;
+  return selectedSegments;
 }

@@ -48,20 +48,24 @@ export function convertBytesToMinutes(
 
 /** Returns the bytes that can be recorded before the limit, and before the disk, is full. */
 function calculateRemainingBytes(state: StorageState): {
-  untilLimit: number;
-  untilDiskFull: number;
+  bytesUntilLimit: number;
+  bytesUntilDiskFull: number;
 } {
   return {
-    untilLimit: state.storageLimitMb * BYTES_PER_MB - state.usedBytes,
-    untilDiskFull:
+    bytesUntilLimit: state.storageLimitMb * BYTES_PER_MB - state.usedBytes,
+    bytesUntilDiskFull:
       (state.diskSpace?.freeBytes ?? Infinity) - MIN_FREE_DISK_BYTES,
   };
 }
 
 /** Returns the recording time until the limit is reached or the disk is full. */
 export function calculateRemainingMinutes(state: StorageState): number {
-  const { untilLimit, untilDiskFull } = calculateRemainingBytes(state);
-  return convertBytesToMinutes(Math.min(untilLimit, untilDiskFull), state);
+  const { bytesUntilLimit, bytesUntilDiskFull } =
+    calculateRemainingBytes(state);
+  return convertBytesToMinutes(
+    Math.min(bytesUntilLimit, bytesUntilDiskFull),
+    state,
+  );
 }
 
 /** Returns the most urgent warning that applies. */
@@ -69,27 +73,30 @@ export function selectStorageWarning(
   state: StorageState,
 ): StorageWarning | null {
   const { autoDelete, diskSpace, protectedBytes } = state;
-  const { untilLimit, untilDiskFull } = calculateRemainingBytes(state);
+  const { bytesUntilLimit, bytesUntilDiskFull } =
+    calculateRemainingBytes(state);
   const unprotectedCapacityBytes =
     state.storageLimitMb * BYTES_PER_MB - protectedBytes;
-  const isScarce = (bytes: number): boolean =>
+  const isBelowThreshold = (bytes: number): boolean =>
     convertBytesToMinutes(bytes, state) < WARNING_THRESHOLD_MIN;
 
   if (diskSpace && isDiskFull(diskSpace)) {
     return 'disk_full';
   }
   const canFillDisk =
-    !autoDelete || unprotectedCapacityBytes < 0 || untilDiskFull < untilLimit;
-  if (canFillDisk && isScarce(untilDiskFull)) {
+    !autoDelete ||
+    unprotectedCapacityBytes < 0 ||
+    bytesUntilDiskFull < bytesUntilLimit;
+  if (canFillDisk && isBelowThreshold(bytesUntilDiskFull)) {
     return 'disk_nearly_full';
   }
   if (unprotectedCapacityBytes < 0) {
     return 'protected_over_limit';
   }
-  if (!autoDelete && untilLimit < 0) {
+  if (!autoDelete && bytesUntilLimit < 0) {
     return 'over_limit';
   }
-  if (protectedBytes > 0 && isScarce(unprotectedCapacityBytes)) {
+  if (protectedBytes > 0 && isBelowThreshold(unprotectedCapacityBytes)) {
     return 'protected_near_limit';
   }
   return null;

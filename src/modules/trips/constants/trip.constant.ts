@@ -1,3 +1,5 @@
+export const SEGMENT_DURATION_MS = 60_000;
+
 /** A longer interval between two points is a GPS gap: no speed is drawn or reported inside it. */
 export const MAX_POINT_INTERVAL_MS = 5_000;
 

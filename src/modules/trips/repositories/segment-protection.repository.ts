@@ -2,10 +2,8 @@ import { and, eq, gt, isNotNull, lt, type SQL, sql } from 'drizzle-orm';
 
 import type { Database, WriteStatement } from '../../../core/database/database';
 import { incidents, videoSegments } from '../../../core/database/schema';
-import {
-  getIncidentWindow,
-  SEGMENT_DURATION_MS,
-} from '../utils/incident-window.util';
+import { SEGMENT_DURATION_MS } from '../constants/trip.constant';
+import { getIncidentWindow } from '../utils/incident-window.util';
 
 const { durationMs, localUri, startedAt } = videoSegments;
 const WINDOW_OFFSETS = getIncidentWindow(0);

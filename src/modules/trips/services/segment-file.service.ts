@@ -33,7 +33,7 @@ interface SegmentFileService {
   ): Promise<HashedFile | null>;
 }
 
-function formatSegmentFileName(
+function formatClipFileName(
   trip: Trip,
   { ordinal, segment }: TimelineSegment,
 ): string {
@@ -67,7 +67,7 @@ export function createSegmentFileService({
     return hashFile({
       path,
       mediaType,
-      fileName: formatSegmentFileName(trip, target),
+      fileName: formatClipFileName(trip, target),
     });
   }
 
@@ -91,7 +91,7 @@ export function createSegmentFileService({
     directory: string,
   ): Promise<HashedFile> {
     const { id, mediaType, sha256 } = target.segment;
-    const fileName = formatSegmentFileName(trip, target);
+    const fileName = formatClipFileName(trip, target);
     const path = `${directory}/${fileName}`;
     try {
       await downloadSegment(id, path);

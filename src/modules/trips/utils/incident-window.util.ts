@@ -1,10 +1,9 @@
 import type { Incident, VideoSegment } from '../../../core/database/schema';
+import { SEGMENT_DURATION_MS } from '../constants/trip.constant';
 import type { TimeRange } from '../interfaces/timeline.interface';
 
 const WINDOW_BEFORE_INCIDENT_MS = 120_000;
 const WINDOW_AFTER_INCIDENT_MS = 60_000;
-
-export const SEGMENT_DURATION_MS = 60_000;
 
 type SegmentTiming = Pick<VideoSegment, 'startedAt' | 'durationMs'>;
 

@@ -1,9 +1,9 @@
+import { SEGMENT_DURATION_MS } from '../constants/trip.constant';
 import type {
   Timeline,
   TimelineSegment,
   TimeRange,
 } from '../interfaces/timeline.interface';
-import { SEGMENT_DURATION_MS } from './incident-window.util';
 import {
   findUncoveredRanges,
   SEGMENT_JOIN_TOLERANCE_MS,
@@ -33,7 +33,7 @@ function getBlockKind({
   return segment.protected ? 'protected' : 'video';
 }
 
-/** Returns a block per segment and gap. On a long timeline, neighbours of one kind are merged. */
+/** Returns a block per segment and gap. On a long timeline, adjacent blocks of one kind are merged. */
 export function buildSegmentBlocks(timeline: Timeline): SegmentBlock[] {
   const gapBlocks = findUncoveredRanges(timeline, timeline.segments)
     .filter(({ startMs, endMs }) => endMs - startMs > SEGMENT_JOIN_TOLERANCE_MS)
@@ -50,10 +50,10 @@ export function buildSegmentBlocks(timeline: Timeline): SegmentBlock[] {
   const isLong =
     timeline.endMs - timeline.startMs >
     MAX_SEPARATE_BLOCK_COUNT * SEGMENT_DURATION_MS;
-  return isLong ? mergeNeighbours(blocks) : blocks;
+  return isLong ? mergeAdjacentBlocks(blocks) : blocks;
 }
 
-function mergeNeighbours(blocks: SegmentBlock[]): SegmentBlock[] {
+function mergeAdjacentBlocks(blocks: SegmentBlock[]): SegmentBlock[] {
   const mergedBlocks: SegmentBlock[] = [];
   for (const block of blocks) {
     const previous = mergedBlocks[mergedBlocks.length - 1];

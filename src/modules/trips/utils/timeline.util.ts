@@ -1,4 +1,5 @@
 import type { VideoSegment } from '../../../core/database/schema';
+import { SEGMENT_DURATION_MS } from '../constants/trip.constant';
 import type {
   SegmentLocation,
   Timeline,
@@ -6,7 +7,6 @@ import type {
   TimeRange,
 } from '../interfaces/timeline.interface';
 import type { TripDetail } from '../interfaces/trip.interface';
-import { SEGMENT_DURATION_MS } from './incident-window.util';
 
 /** The camera takes up to this long to start or to change files. Review does not call that a gap. */
 export const SEGMENT_JOIN_TOLERANCE_MS = 2_000;

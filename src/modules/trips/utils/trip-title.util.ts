@@ -1,10 +1,11 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 import type { Trip } from '../../../core/database/schema';
 import type { LatLng } from '../../../shared/utils/geo.util';
 
 /** About 100 m. */
 const SHORT_COORDINATE_DECIMALS = 3;
 const UNNAMED_END_LABEL = 'Unnamed place';
-const MS_PER_MINUTE = 60_000;
 
 type TripEndFields = Pick<
   Trip,
@@ -60,8 +61,8 @@ export function formatTripTitle(
   if (start.label !== null || end.label !== null) {
     return `${formatTripEnd(start)} → ${formatTripEnd(end)}`;
   }
-  const localStartMs = trip.startedAt + trip.utcOffsetMin * MS_PER_MINUTE;
-  return `${getDayPartName(new Date(localStartMs).getUTCHours())} trip`;
+  const localHour = addMinutes(trip.startedAt, trip.utcOffsetMin).getUTCHours();
+  return `${getDayPartName(localHour)} trip`;
 }
 
 /** Returns `trip` with labels from which `formatTripTitle` builds a title without coordinates. */

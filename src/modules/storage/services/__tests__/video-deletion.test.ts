@@ -113,7 +113,7 @@ describe('evictSegments', () => {
     );
   });
 
-  it('spares a segment that is protected while an earlier one is being deleted', async () => {
+  it('retains a segment that is protected while an earlier one is being deleted', async () => {
     const segments = await insertVideo(Array(8).fill({}));
     const { fileSystem } = account.adapters;
     const { deletePath } = fileSystem;

@@ -40,7 +40,7 @@ describe('selectSegmentsToEvict', () => {
     expect(selectIndexes(800, [2, { isProtected: true }], [8])).toEqual([2, 3]);
   });
 
-  it('spares the newest 5 segments, without counting open ones among them', () => {
+  it('retains the newest 5 segments, without counting open ones among them', () => {
     expect(selectIndexes(100, [7], [2, { fileStatus: 'open' }])).toEqual([
       0, 1,
     ]);
@@ -60,7 +60,7 @@ describe('selectSegmentsToEvict', () => {
     ).toEqual([3, 4]);
   });
 
-  it('spares the whole current trip when protected video alone exceeds the limit', () => {
+  it('retains the whole current trip when protected video alone exceeds the limit', () => {
     expect(
       selectIndexes(
         299,

@@ -1,3 +1,5 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 import type { Trip, VideoSegment } from '../../../../core/database/schema';
 import { formatDate } from '../../../../shared/utils/date-format.util';
 import {
@@ -6,13 +8,9 @@ import {
 } from '../../../../shared/utils/time-format.util';
 import type { UnitFormatter } from '../../../../shared/utils/unit-formatter.util';
 
-const MS_PER_MINUTE = 60_000;
-
 /** Returns `YYYY-MM-DD` at `utcOffsetMin`, whatever the device's time zone is now. */
 function getDateAtOffset(timestampMs: number, utcOffsetMin: number): string {
-  return new Date(timestampMs + utcOffsetMin * MS_PER_MINUTE)
-    .toISOString()
-    .split('T')[0];
+  return addMinutes(timestampMs, utcOffsetMin).toISOString().split('T')[0];
 }
 
 /** "Friday 8 January 2027" */

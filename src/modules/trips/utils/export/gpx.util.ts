@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit/math';
 
 import type { Trip } from '../../../../core/database/schema';
-import type { LatLng } from '../../../../shared/utils/geo.util';
+import { KMH_PER_MPS, type LatLng } from '../../../../shared/utils/geo.util';
 import type { RoutePoint } from '../../../scoring';
 import type { MarkedMoment } from '../../interfaces/moment.interface';
 import { splitAtGaps } from '../track-sample.util';
@@ -9,7 +9,6 @@ import { formatTripTitle } from '../trip-title.util';
 import { type Markup, markup } from './markup.util';
 
 const COORDINATE_DECIMALS = 6;
-const KMH_PER_MPS = 3.6;
 
 function renderCoordinates({ lat, lng }: LatLng): Markup {
   // The schema's longitude range excludes +180.

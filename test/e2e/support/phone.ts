@@ -72,6 +72,8 @@ export function createPhone(page: Page): Phone {
         credentials: { email: account.email, password: account.password },
         rows: { vehicles: existingAccount ? [] : [buildVehicle()], ...rows },
       });
+      // `controls.executeSql` fails until the app has opened the account's database.
+      await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
       return account;
     },
     async relaunchApp(setup) {

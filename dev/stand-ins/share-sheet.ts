@@ -23,5 +23,6 @@ export function createDownloadShareSheet(
         URL.revokeObjectURL(link.href);
       }
     },
+    deleteCopies: async () => {},
   };
 }

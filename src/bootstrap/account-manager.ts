@@ -44,6 +44,7 @@ export function createAccountManager(adapters: Adapters): AccountManager {
         }
         const storageName = getAccountStorageName(accountId);
         await adapters.fileSystem.deletePath(getAccountDirectory(accountId));
+        await adapters.shareSheet.deleteCopies();
         await adapters.sqlite.deleteDatabase(storageName);
         adapters.keyValueStorage.openStorage(storageName).clearItems();
       }),

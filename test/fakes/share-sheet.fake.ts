@@ -27,5 +27,8 @@ export function createFakeShareSheet(
       }));
       shares.push({ title, files: copies });
     },
+    async deleteCopies() {
+      shares.length = 0;
+    },
   };
 }

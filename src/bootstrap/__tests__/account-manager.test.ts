@@ -11,6 +11,7 @@ async function launchOffline() {
   return {
     adapters,
     closeAccount: manager.closeAccount,
+    deleteLocalData: () => manager.deleteLocalData(USER_ID),
     openAccount: () => manager.openAccount(USER_ID, auth),
   };
 }
@@ -63,4 +64,18 @@ it('closes the account without waiting for segments to be hashed', async () => {
   await adapters.clock.advanceTime(0);
 
   expect(closeConnection).toHaveBeenCalled();
+});
+
+it('deletes the copies of shared video with the local data', async () => {
+  const { adapters, deleteLocalData } = await launchOffline();
+  const path = `${getAccountDirectory(USER_ID)}/clip.mp4`;
+  await adapters.fileSystem.seedFile(path, 30e6);
+  await adapters.shareSheet.shareFiles(
+    [{ path, fileName: 'clip.mp4', mediaType: 'video/mp4' }],
+    'Clip',
+  );
+
+  await deleteLocalData();
+
+  expect(adapters.shareSheet.shares).toEqual([]);
 });

@@ -8,4 +8,6 @@ export interface SharedFile {
 export interface ShareSheet {
   /** Shares copies of `files`, so the caller may delete them afterwards. Cancelling is not an error. */
   shareFiles(files: SharedFile[], title: string): Promise<void>;
+  /** Deletes the copies that were kept for receiving apps to read. */
+  deleteCopies(): Promise<void>;
 }

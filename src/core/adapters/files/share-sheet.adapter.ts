@@ -35,6 +35,7 @@ export function createShareSheet(crashReporter: CrashReporter): ShareSheet {
   deleteCopies();
 
   return {
+    deleteCopies,
     async shareFiles(files, title) {
       try {
         if (!(await fs.exists(SHARE_DIRECTORY))) {

@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 
 import type { Fix } from '../../src/core/interfaces/location.interface';
 import type { MotionSample } from '../../src/core/interfaces/motion.interface';
+import { KMH_PER_MPS } from '../../src/shared/utils/geo.util';
 
 const NUMBER_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 const UNKNOWN_PATTERN = /^(|na|n\/a|nan|null|none)$/i;
@@ -137,7 +138,7 @@ export function parseFixes(text: string): Fix[] {
       timestampMs,
       lat,
       lng,
-      speedKmh: speedMps === null ? null : speedMps * 3.6,
+      speedKmh: speedMps === null ? null : speedMps * KMH_PER_MPS,
       accuracyM: row.getOptionalNumber('accuracy_m'),
       heading: row.getOptionalNumber('heading_deg'),
     };

@@ -2,6 +2,7 @@ import { range } from 'es-toolkit/math';
 
 import {
   calculateDistanceM,
+  KMH_PER_MPS,
   type LatLng,
   METRES_PER_LATITUDE_DEGREE,
   RADIANS_PER_DEGREE,
@@ -106,7 +107,7 @@ function appendCurve(
       point,
       distanceM: previous.distanceM + lengthM,
       headingRad: previous.headingRad + turnRad,
-      maxSpeedMps: Math.min(speedKmh / 3.6, corneringMps),
+      maxSpeedMps: Math.min(speedKmh / KMH_PER_MPS, corneringMps),
     });
   }
 }

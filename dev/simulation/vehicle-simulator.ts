@@ -1,7 +1,10 @@
 import { clamp } from 'es-toolkit/math';
 
 import type { Fix } from '../../src/core/interfaces/location.interface';
-import { RADIANS_PER_DEGREE } from '../../src/shared/utils/geo.util';
+import {
+  KMH_PER_MPS,
+  RADIANS_PER_DEGREE,
+} from '../../src/shared/utils/geo.util';
 import {
   BRAKING_MPS2,
   convertToLatLng,
@@ -13,13 +16,13 @@ import {
 const ACCELERATION_MPS2 = 1.4;
 /** Below the harsh-braking threshold of the highest sensitivity. */
 const MAX_SMOOTH_BRAKING_MPS2 = 2.2;
-const MIN_MANOEUVRE_SPEED_MPS = 30 / 3.6;
+const MIN_MANOEUVRE_SPEED_MPS = 30 / KMH_PER_MPS;
 const MIN_ACCELERATION_CLEARANCE_S = 15;
 /** A speed that returned at once would look like a GPS fault. */
 const MANOEUVRE_HOLD_S = 4;
 const SPEED_CHANGES_MPS: Record<Manoeuvre, number> = {
-  brakeHard: -20 / 3.6,
-  accelerateHard: 16 / 3.6,
+  brakeHard: -20 / KMH_PER_MPS,
+  accelerateHard: 16 / KMH_PER_MPS,
   liftPhone: 0,
   impact: 0,
 };

@@ -44,9 +44,9 @@ export function createAccountStore(
   );
   const store = configureStore({
     reducer,
-    // redux-persist's actions carry functions.
+    // redux-persist's actions carry functions, and Immer already freezes the state.
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ serializableCheck: false }),
+      getDefaultMiddleware({ serializableCheck: false, immutableCheck: false }),
   });
 
   return new Promise(resolve => {

@@ -4,6 +4,7 @@ import BackgroundGeolocation, {
   type Subscription,
 } from 'react-native-background-geolocation';
 
+import { KMH_PER_MPS } from '../../shared/utils/geo.util';
 import type { CrashReporter } from '../interfaces/crash-reporter.interface';
 import type {
   Fix,
@@ -12,7 +13,6 @@ import type {
 } from '../interfaces/location.interface';
 import { createFixClockAligner } from './fix-clock-aligner';
 
-const KMH_PER_MPS = 3.6;
 const FIX_INTERVAL_MS = 1000;
 const PACE_RETRY_DELAY_MS = 5000;
 

@@ -27,7 +27,9 @@ class AccountRecords:
 
 
 def invite_viewer(phone, viewer):
-    return phone.send("POST", "/viewer-links", json={"email": viewer.email}).json["link"]["id"]
+    return phone.send_request("POST", "/viewer-links", json={"email": viewer.email}).json["link"][
+        "id"
+    ]
 
 
 def populate_account(client, account):
@@ -45,13 +47,13 @@ def populate_account(client, account):
     phone.back_up_segment(backed_up_segment["id"], VIDEO_CONTENT)
     phone.start_upload(uploading_segment["id"], VIDEO_CONTENT)
     location_id = create_id()
-    phone.push("PUT", f"/saved-locations/{location_id}", SAVED_LOCATION)
-    phone.push("PATCH", "/settings", {"units": "imperial"})
-    phone.push("DELETE", f"/trips/{phone.create_trip(vehicle_id)['id']}")
-    phone.push("POST", "/account/email-verification/code")
+    phone.push_change("PUT", f"/saved-locations/{location_id}", SAVED_LOCATION)
+    phone.push_change("PATCH", "/settings", {"units": "imperial"})
+    phone.push_change("DELETE", f"/trips/{phone.create_trip(vehicle_id)['id']}")
+    phone.push_change("POST", "/account/email-verification/code")
 
     sent_link_id = invite_viewer(phone, contact_phone.account)
-    contact_phone.push("POST", f"/viewer-links/{sent_link_id}/acceptance")
+    contact_phone.push_change("POST", f"/viewer-links/{sent_link_id}/acceptance")
     live_session = {"tripId": trip["id"], "vehicleId": vehicle_id, "vehicleName": "Van 2"}
 
     return AccountRecords(
@@ -64,7 +66,7 @@ def populate_account(client, account):
         uploading_segment_id=uploading_segment["id"],
         sent_link_id=sent_link_id,
         received_link_id=invite_viewer(contact_phone, account),
-        live_session_id=phone.send("POST", "/live-sessions", json=live_session).json["id"],
+        live_session_id=phone.send_request("POST", "/live-sessions", json=live_session).json["id"],
     )
 
 

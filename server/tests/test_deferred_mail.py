@@ -25,7 +25,7 @@ def deferred_headers(client, unreachable_broker):
 @pytest.fixture
 def deferred_link_id(phone, unreachable_broker):
     """The id of a link that was created during an outage, which has ended."""
-    response = phone.send("POST", "/viewer-links", json={"email": "family@example.com"})
+    response = phone.send_request("POST", "/viewer-links", json={"email": "family@example.com"})
     unreachable_broker.undo()
     return response.json["link"]["id"]
 
@@ -58,7 +58,7 @@ def test_invitation_is_sent_once_after_the_outage(outbox):
 
 
 def test_revoked_invitation_is_not_sent(phone, deferred_link_id, outbox):
-    phone.push("DELETE", f"/viewer-links/{deferred_link_id}")
+    phone.push_change("DELETE", f"/viewer-links/{deferred_link_id}")
 
     run_beat_tasks()
 
@@ -68,7 +68,7 @@ def test_revoked_invitation_is_not_sent(phone, deferred_link_id, outbox):
 @pytest.mark.parametrize("path", [RESEND_PATH, "/auth/password-reset/code"])
 def test_code_request_is_refused_until_the_outage_ends(phone, unreachable_broker, path):
     body = {"email": phone.account.email}
-    assert phone.send("POST", path, json=body).json["code"] == "mail_unavailable"
+    assert phone.send_request("POST", path, json=body).json["code"] == "mail_unavailable"
     unreachable_broker.undo()
 
-    assert phone.send("POST", path, json=body).status_code == 204
+    assert phone.send_request("POST", path, json=body).status_code == 204

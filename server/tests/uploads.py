@@ -130,29 +130,29 @@ class SyncClient:
         self.client = client
         self.account = account
 
-    def send(self, method, path, headers=None, **options):
+    def send_request(self, method, path, headers=None, **options):
         headers = self.account.headers | (headers or {})
         return self.client.open(path, method=method, headers=headers, buffered=True, **options)
 
-    def push(self, method, path, body=None):
-        response = self.send(method, path, json=body)
+    def push_change(self, method, path, body=None):
+        response = self.send_request(method, path, json=body)
         assert response.status_code == 204, response.json
 
     def push_trip(self, body):
-        self.push("POST", "/sync/trips", body)
+        self.push_change("POST", "/sync/trips", body)
 
     def pull_changes(self, **query):
-        return self.send("GET", "/sync/changes", query_string=query).json
+        return self.send_request("GET", "/sync/changes", query_string=query).json
 
     def create_vehicle(self, **overrides):
         vehicle_id = create_id()
-        self.push("PUT", f"/vehicles/{vehicle_id}", build_vehicle(**overrides))
+        self.push_change("PUT", f"/vehicles/{vehicle_id}", build_vehicle(**overrides))
         return vehicle_id
 
     def create_odometer_entry(self, vehicle_id, **overrides):
         entry_id = create_id()
         body = build_odometer_entry(vehicle_id, **overrides)
-        self.push("PUT", f"/odometer-entries/{entry_id}", body)
+        self.push_change("PUT", f"/odometer-entries/{entry_id}", body)
         return entry_id
 
     def create_trip(self, vehicle_id=None, **overrides):
@@ -166,10 +166,14 @@ class SyncClient:
         return segment["id"]
 
     def start_upload(self, segment_id, content):
-        return self.send("POST", f"/segments/{segment_id}/upload", json=describe_file(content))
+        return self.send_request(
+            "POST", f"/segments/{segment_id}/upload", json=describe_file(content)
+        )
 
     def upload_range(self, segment_id, content, offset_bytes=0):
-        return self.send("PUT", f"/segments/{segment_id}?offsetBytes={offset_bytes}", data=content)
+        return self.send_request(
+            "PUT", f"/segments/{segment_id}?offsetBytes={offset_bytes}", data=content
+        )
 
     def back_up_segment(self, segment_id, content):
         assert self.start_upload(segment_id, content).status_code == 200

@@ -78,7 +78,7 @@ def test_another_account_changes_nothing(client, phone, records, operation):
     expected_changes = phone.pull_changes()
     other_phone = SyncClient(client, create_account("other@example.com"))
     # With a vehicle of the same id, requests that reference the vehicle pass validation.
-    other_phone.push("PUT", f"/vehicles/{records.vehicle_id}", build_vehicle(name="Same id"))
+    other_phone.push_change("PUT", f"/vehicles/{records.vehicle_id}", build_vehicle(name="Same id"))
 
     send_sample_request(client, operation, records, other_phone.account)
 

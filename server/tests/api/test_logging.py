@@ -24,7 +24,9 @@ def failing_trip_insert(app, monkeypatch):
 def test_failed_sync_logs_no_token_and_no_coordinate(phone, caplog):
     caplog.set_level(logging.DEBUG)
 
-    phone.send("POST", "/sync/trips", json=build_trip(phone.create_vehicle(), startLat=51.50735))
+    phone.send_request(
+        "POST", "/sync/trips", json=build_trip(phone.create_vehicle(), startLat=51.50735)
+    )
 
     assert "injected failure" in caplog.text
     assert "51.50" not in caplog.text

@@ -155,6 +155,6 @@ def test_accepted_viewer_reaches_no_trip(client, driver, viewer):
     trip = SyncClient(client, driver).create_trip()
     viewer_client = SyncClient(client, viewer)
 
-    assert viewer_client.send("GET", "/trips").json["trips"] == []
+    assert viewer_client.send_request("GET", "/trips").json["trips"] == []
     assert viewer_client.pull_changes()["trips"] == []
-    assert viewer_client.send("GET", f"/trips/{trip['id']}/points").status_code == 404
+    assert viewer_client.send_request("GET", f"/trips/{trip['id']}/points").status_code == 404

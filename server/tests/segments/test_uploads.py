@@ -21,14 +21,14 @@ def test_ranges_add_up_to_a_downloadable_file(phone, segment_id):
     first_status = phone.upload_range(segment_id, CONTENT[:4]).json
     phone.upload_range(segment_id, CONTENT[4:], offset_bytes=4)
 
-    response = phone.send("GET", f"/segments/{segment_id}")
+    response = phone.send_request("GET", f"/segments/{segment_id}")
     assert first_status == {"offsetBytes": 4, "remoteKey": None}
     assert (response.data, response.mimetype) == (CONTENT, "video/mp4")
 
 
 def test_upload_resumes_from_where_the_connection_broke(phone, segment_id):
     phone.start_upload(segment_id, CONTENT)
-    phone.send(
+    phone.send_request(
         "PUT",
         f"/segments/{segment_id}",
         input_stream=io.BytesIO(CONTENT[:6]),
@@ -50,7 +50,7 @@ def test_verified_file_is_never_overwritten(phone, segment_id):
 
     phone.back_up_segment(segment_id, b"different")
 
-    assert phone.send("GET", f"/segments/{segment_id}").data == CONTENT
+    assert phone.send_request("GET", f"/segments/{segment_id}").data == CONTENT
 
 
 def test_upload_restarts_when_the_file_has_changed(phone, segment_id):
@@ -87,7 +87,7 @@ def test_file_with_the_wrong_checksum_is_discarded(phone, segment_id, list_media
 def test_segment_over_256_mb_is_refused_before_any_byte_is_sent(phone, segment_id):
     description = describe_file(CONTENT) | {"sizeBytes": 256_000_001}
 
-    response = phone.send("POST", f"/segments/{segment_id}/upload", json=description)
+    response = phone.send_request("POST", f"/segments/{segment_id}/upload", json=description)
 
     assert response.status_code == 413
     assert response.json["message"] == "This clip is over the limit of 256 MB."
@@ -96,7 +96,7 @@ def test_segment_over_256_mb_is_refused_before_any_byte_is_sent(phone, segment_i
 def test_range_request_returns_part_of_the_file(phone, segment_id):
     phone.back_up_segment(segment_id, CONTENT)
 
-    response = phone.send("GET", f"/segments/{segment_id}", headers={"Range": "bytes=2-5"})
+    response = phone.send_request("GET", f"/segments/{segment_id}", headers={"Range": "bytes=2-5"})
 
     assert (response.status_code, response.data) == (206, b"2345")
     assert response.headers["Content-Range"] == "bytes 2-5/10"
@@ -106,7 +106,7 @@ def test_partial_upload_cannot_be_downloaded(phone, segment_id):
     phone.start_upload(segment_id, CONTENT)
     phone.upload_range(segment_id, CONTENT[:4])
 
-    assert phone.send("GET", f"/segments/{segment_id}").status_code == 404
+    assert phone.send_request("GET", f"/segments/{segment_id}").status_code == 404
 
 
 def test_completed_backup_reaches_the_next_pull(phone, segment_id):
@@ -125,7 +125,7 @@ def test_deleting_a_trip_deletes_its_complete_and_partial_files(phone, list_medi
     phone.back_up_segment(segments[0]["id"], CONTENT)
     phone.start_upload(segments[1]["id"], CONTENT)
 
-    phone.push("DELETE", f"/trips/{trip['id']}")
+    phone.push_change("DELETE", f"/trips/{trip['id']}")
 
     assert list_media_files() == set()
 

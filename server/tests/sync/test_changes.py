@@ -48,7 +48,7 @@ def test_pages_return_each_trip_once(phone):
 
 def test_page_includes_a_vehicle_that_was_edited_after_its_trip(phone):
     trip = phone.create_trip()
-    phone.push("PUT", f"/vehicles/{trip['vehicleId']}", {"name": "Van 3"})
+    phone.push_change("PUT", f"/vehicles/{trip['vehicleId']}", {"name": "Van 3"})
 
     first_page = phone.pull_changes(pageSize=1)
 
@@ -60,7 +60,7 @@ def test_records_that_share_a_revision_stay_in_one_page(phone):
     vehicle_id = phone.create_trip()["vehicleId"]
     for _ in range(3):
         phone.create_odometer_entry(vehicle_id)
-    phone.push("DELETE", f"/vehicles/{vehicle_id}")
+    phone.push_change("DELETE", f"/vehicles/{vehicle_id}")
 
     pages = pull_all_pages(phone, page_size=2)
 
@@ -71,7 +71,7 @@ def test_cursor_stays_known_after_its_record_is_changed_again(phone):
     trip = phone.create_trip()
     cursor = phone.pull_changes()["cursor"]
 
-    phone.push("DELETE", f"/trips/{trip['id']}")
+    phone.push_change("DELETE", f"/trips/{trip['id']}")
 
     assert phone.pull_changes(cursor=cursor)["isCursorKnown"]
 
@@ -92,9 +92,9 @@ def test_cursor_lost_in_a_restore_is_reported_and_returns_later_changes(phone, t
 
 def test_saved_location_is_renamed(phone):
     location_id = create_id()
-    phone.push("PUT", f"/saved-locations/{location_id}", OFFICE)
+    phone.push_change("PUT", f"/saved-locations/{location_id}", OFFICE)
 
-    phone.push("PUT", f"/saved-locations/{location_id}", {"name": "Depot"})
+    phone.push_change("PUT", f"/saved-locations/{location_id}", {"name": "Depot"})
 
     [location] = phone.pull_changes()["savedLocations"]
     assert location == OFFICE | {"id": location_id, "revision": ANY, "name": "Depot"}
@@ -102,23 +102,23 @@ def test_saved_location_is_renamed(phone):
 
 def test_deleted_saved_location_does_not_return(phone):
     path = f"/saved-locations/{create_id()}"
-    phone.push("PUT", path, OFFICE)
-    phone.push("DELETE", path)
+    phone.push_change("PUT", path, OFFICE)
+    phone.push_change("DELETE", path)
 
-    phone.push("PUT", path, OFFICE)
+    phone.push_change("PUT", path, OFFICE)
 
     assert phone.pull_changes()["savedLocations"] == []
 
 
 def test_settings_that_were_never_chosen_are_absent(phone):
-    phone.push("PATCH", "/settings", {"sensitivity": "high"})
+    phone.push_change("PATCH", "/settings", {"sensitivity": "high"})
 
     assert phone.pull_changes()["settings"] == {"sensitivity": "high"}
 
 
 def test_cleared_speed_cap_is_pulled_as_null_beside_earlier_settings(phone):
-    phone.push("PATCH", "/settings", {"units": "imperial", "speedCapKmh": 90})
+    phone.push_change("PATCH", "/settings", {"units": "imperial", "speedCapKmh": 90})
 
-    phone.push("PATCH", "/settings", {"speedCapKmh": None})
+    phone.push_change("PATCH", "/settings", {"speedCapKmh": None})
 
     assert phone.pull_changes()["settings"] == {"units": "imperial", "speedCapKmh": None}

@@ -36,7 +36,7 @@ def test_repeated_upload_makes_no_duplicate(phone):
 
     [pulled_trip] = phone.pull_changes()["trips"]
     assert pulled_trip["events"] == trip["events"]
-    assert phone.send("GET", f"/trips/{trip['id']}/points").json == trip["points"]
+    assert phone.send_request("GET", f"/trips/{trip['id']}/points").json == trip["points"]
 
 
 def test_edit_leaves_absent_fields_and_points_unchanged(phone):
@@ -47,7 +47,7 @@ def test_edit_leaves_absent_fields_and_points_unchanged(phone):
     [pulled_trip] = phone.pull_changes()["trips"]
     assert (pulled_trip["note"], pulled_trip["protected"]) == ("Client visit", True)
     assert pulled_trip["events"] == trip["events"]
-    assert phone.send("GET", f"/trips/{trip['id']}/points").json == trip["points"]
+    assert phone.send_request("GET", f"/trips/{trip['id']}/points").json == trip["points"]
 
 
 @pytest.mark.parametrize("point_count", [0, 1])
@@ -56,7 +56,7 @@ def test_stored_points_are_never_replaced(phone, point_count):
 
     phone.push_trip({"id": trip["id"], "points": build_points(point_count)})
 
-    assert phone.send("GET", f"/trips/{trip['id']}/points").json == trip["points"]
+    assert phone.send_request("GET", f"/trips/{trip['id']}/points").json == trip["points"]
 
 
 def test_repeated_creation_applies_only_its_edited_fields(phone):
@@ -80,7 +80,7 @@ def test_child_record_is_edited_field_by_field(phone):
 
 def test_tombstone_beats_a_later_upload_and_is_pulled_again(phone):
     trip = phone.create_trip()
-    phone.push("DELETE", f"/trips/{trip['id']}")
+    phone.push_change("DELETE", f"/trips/{trip['id']}")
     cursor = phone.pull_changes()["cursor"]
 
     phone.push_trip(trip)
@@ -92,7 +92,7 @@ def test_tombstone_beats_a_later_upload_and_is_pulled_again(phone):
 
 def test_deletion_that_arrives_before_the_upload_still_wins(phone):
     trip_id = create_id()
-    phone.push("DELETE", f"/trips/{trip_id}")
+    phone.push_change("DELETE", f"/trips/{trip_id}")
 
     phone.create_trip(id=trip_id)
 
@@ -102,7 +102,7 @@ def test_deletion_that_arrives_before_the_upload_still_wins(phone):
 def test_invalid_child_record_stores_nothing_of_the_trip(phone):
     trip = build_trip(phone.create_vehicle(), events=[{"id": create_id(), "dismissed": True}])
 
-    response = phone.send("POST", "/sync/trips", json=trip)
+    response = phone.send_request("POST", "/sync/trips", json=trip)
 
     assert (response.status_code, response.json["code"]) == (422, "incomplete_record")
     assert "timestampMs" in response.json["fieldErrors"]
@@ -123,7 +123,7 @@ def test_invalid_child_record_stores_nothing_of_the_trip(phone):
 def test_invalid_field_is_named(phone, field, value):
     trip = build_trip(phone.create_vehicle(), **{field: value})
 
-    response = phone.send("POST", "/sync/trips", json=trip)
+    response = phone.send_request("POST", "/sync/trips", json=trip)
 
     assert (response.status_code, list(response.json["fieldErrors"])) == (422, [field])
 
@@ -137,7 +137,7 @@ def test_trip_from_a_phone_whose_clock_is_ahead_is_accepted(phone):
 def test_child_id_of_another_trip_is_refused(phone):
     trip = phone.create_trip(events=[build_event()])
 
-    response = phone.send("POST", "/sync/trips", json=trip | {"id": create_id()})
+    response = phone.send_request("POST", "/sync/trips", json=trip | {"id": create_id()})
 
     assert (response.status_code, response.json["code"]) == (409, "id_conflict")
 
@@ -145,7 +145,7 @@ def test_child_id_of_another_trip_is_refused(phone):
 def test_vehicle_of_another_account_is_refused(phone, other_account_phone):
     trip = build_trip(other_account_phone.create_vehicle())
 
-    response = phone.send("POST", "/sync/trips", json=trip)
+    response = phone.send_request("POST", "/sync/trips", json=trip)
 
     assert (response.status_code, response.json["code"]) == (404, "vehicle_not_found")
 
@@ -157,7 +157,7 @@ def test_ids_shared_with_another_account_identify_separate_records(phone, other_
 
     other_account_phone.create_trip(id=trip["id"], events=[event | {"dismissed": True}])
     assert phone.pull_changes() == expected_changes
-    other_account_phone.push("DELETE", f"/trips/{trip['id']}")
+    other_account_phone.push_change("DELETE", f"/trips/{trip['id']}")
     assert phone.pull_changes() == expected_changes
 
 
@@ -165,7 +165,7 @@ def test_trips_are_listed_newest_first_in_pages(phone):
     for started_at in (2, 3, 1):
         phone.create_trip(startedAt=started_at)
 
-    pages = [phone.send("GET", f"/trips?page={page}&pageSize=2").json for page in (1, 2)]
+    pages = [phone.send_request("GET", f"/trips?page={page}&pageSize=2").json for page in (1, 2)]
 
     assert [[trip["startedAt"] for trip in page["trips"]] for page in pages] == [[3, 2], [1]]
     assert [page["hasMore"] for page in pages] == [True, False]

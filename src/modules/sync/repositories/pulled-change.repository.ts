@@ -25,7 +25,7 @@ import {
 } from '../constants/synced-tables.constant';
 import type { ChangePage } from '../interfaces/sync.interface';
 import type { SyncedTable } from '../interfaces/synced-table.interface';
-import { listDeletedIds } from '../utils/change-page.util';
+import { listChildRecords, listDeletedIds } from '../utils/change-page.util';
 import {
   buildMergeAssignments,
   buildPendingFieldCondition,
@@ -78,35 +78,24 @@ export function createPulledChangeRepository(
     );
   }
 
-  function buildTripUpserts(
-    pulledTrips: ChangePage['trips'],
-  ): WriteStatement[] {
+  function buildTripUpserts(page: ChangePage): WriteStatement[] {
     const { events, incidents, segments } = TRIP_CHILD_TABLES;
-    const listChildRows = (
-      select: (trip: ApiSchemas['Trip']) => object[],
-    ): object[] =>
-      pulledTrips.flatMap(trip =>
-        select(trip).map(row => ({ ...row, tripId: trip.id })),
-      );
-    const segmentRows = listChildRows(trip =>
-      trip.segments.map(segment => ({
-        ...segment,
-        state: getInitialState(segment),
-      })),
+    const segmentRows = listChildRecords(page, trip => trip.segments).map(
+      segment => ({ ...segment, state: getInitialState(segment) }),
     );
     const { state, localUri } = videoSegments;
 
     return [
-      ...buildUpserts(ENTITY_TABLES.trip, pulledTrips, {
+      ...buildUpserts(ENTITY_TABLES.trip, page.trips, {
         updatedAt: sql`excluded.updated_at`,
       }),
       ...buildUpserts(
         events,
-        listChildRows(trip => trip.events),
+        listChildRecords(page, trip => trip.events),
       ),
       ...buildUpserts(
         incidents,
-        listChildRows(trip => trip.incidents),
+        listChildRecords(page, trip => trip.incidents),
       ),
       ...buildUpserts(segments, segmentRows, {
         remoteKey: sql`excluded.remote_key`,
@@ -187,7 +176,7 @@ export function createPulledChangeRepository(
         ...buildUpserts(ENTITY_TABLES.vehicle, page.vehicles),
         ...buildUpserts(ENTITY_TABLES.savedLocation, page.savedLocations),
         ...buildUpserts(ENTITY_TABLES.odometerEntry, page.odometerEntries),
-        ...buildTripUpserts(page.trips),
+        ...buildTripUpserts(page),
         ...buildDeletion(page, 'trip'),
         ...buildDeletion(page, 'odometerEntry'),
         ...buildDeletion(page, 'savedLocation'),

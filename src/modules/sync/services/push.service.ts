@@ -47,7 +47,7 @@ interface PushDependencies {
 interface PushItem extends QueueIdentity {
   /** Absent for the settings. */
   pending?: PendingEntity;
-  send(): Promise<void>;
+  sendItem(): Promise<void>;
 }
 
 export function createPushService({
@@ -69,12 +69,12 @@ export function createPushService({
 
   function listSettingsItems(): PushItem[] {
     const changes = preferences.getPendingChanges();
-    const send = async (): Promise<void> => {
+    const sendItem = async (): Promise<void> => {
       await syncApi.updateSettings(changes);
       preferences.confirmPushedPreferences(changes);
     };
     const identity = identifySettings(changes);
-    return identity ? [{ ...identity, send }] : [];
+    return identity ? [{ ...identity, sendItem }] : [];
   }
 
   async function listEntityItems(): Promise<PushItem[]> {
@@ -86,17 +86,17 @@ export function createPushService({
     return pendingEntities.map(pending => ({
       ...identifyEntity(pending),
       pending,
-      send: () => sendEntity(pending),
+      sendItem: () => sendEntity(pending),
     }));
   }
 
   async function attemptItem({
     key,
     version,
-    send,
+    sendItem,
   }: PushItem): Promise<ApiError | null> {
     try {
-      await send();
+      await sendItem();
       store.dispatch(clearFailures([key]));
       return null;
     } catch (cause) {

@@ -1,3 +1,4 @@
+import type { ApiSchemas } from '../../../core/api/api-schemas';
 import type { SyncEntity } from '../../../core/database/schema';
 import {
   ENTITY_TABLES,
@@ -14,23 +15,31 @@ export function listDeletedIds(page: ChangePage, entity: SyncEntity): string[] {
     .map(tombstone => tombstone.id);
 }
 
-/** A trip's child records get the trip's revision. */
+/** Lists one kind of child record of the page's trips, each with its trip's id and revision. */
+export function listChildRecords<Child>(
+  page: ChangePage,
+  getChildren: (trip: ApiSchemas['Trip']) => Child[],
+): (Child & { tripId: string; revision: number })[] {
+  return page.trips.flatMap(trip =>
+    getChildren(trip).map(child => ({
+      ...child,
+      tripId: trip.id,
+      revision: trip.revision,
+    })),
+  );
+}
+
 export function groupRecordsByTable(
   page: ChangePage,
 ): [SyncedTable, PulledRecord[]][] {
-  const listChildRecords = (
-    name: keyof typeof TRIP_CHILD_TABLES,
-  ): PulledRecord[] =>
-    page.trips.flatMap(trip =>
-      trip[name].map(record => ({ ...record, revision: trip.revision })),
-    );
+  const { events, incidents, segments } = TRIP_CHILD_TABLES;
   return [
     [ENTITY_TABLES.vehicle, page.vehicles],
     [ENTITY_TABLES.odometerEntry, page.odometerEntries],
     [ENTITY_TABLES.savedLocation, page.savedLocations],
     [ENTITY_TABLES.trip, page.trips],
-    [TRIP_CHILD_TABLES.events, listChildRecords('events')],
-    [TRIP_CHILD_TABLES.incidents, listChildRecords('incidents')],
-    [TRIP_CHILD_TABLES.segments, listChildRecords('segments')],
+    [events, listChildRecords(page, trip => trip.events)],
+    [incidents, listChildRecords(page, trip => trip.incidents)],
+    [segments, listChildRecords(page, trip => trip.segments)],
   ];
 }

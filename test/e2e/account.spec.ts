@@ -34,6 +34,14 @@ async function openAccountScreen(phone: Phone): Promise<void> {
   await phone.pressButton(/^Your account/);
 }
 
+async function signOut(phone: Phone): Promise<void> {
+  await phone.pressButton('Sign out');
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out' })
+    .click();
+}
+
 test('a wrong password is explained and keeps the typed email', async ({
   phone,
   page,
@@ -168,11 +176,7 @@ test('a changed password signs in after a sign-out', async ({
     page.getByRole('heading', { name: 'Your account' }),
   ).toBeVisible();
   await phone.pressButton('Back');
-  await phone.pressButton('Sign out');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: 'Sign out' })
-    .click();
+  await signOut(phone);
 
   await submitForm(phone, { Password: NEW_PASSWORD }, 'Sign in');
 
@@ -195,6 +199,28 @@ test('a sign-in ended elsewhere keeps the unsynced trip for the next sign-in', a
   await expect
     .poll(async () => (await http.get('/sync/changes')).data.trips)
     .toHaveLength(1);
+});
+
+test("the next account on a phone gets none of the previous one's unsynced data", async ({
+  phone,
+  page,
+}) => {
+  const { email, password, http } = await registerAccount();
+  await phone.launchSignedIn();
+  await phone.controls.updateSettings({ connectionType: 'offline' });
+  await phone.recordTrip({ durationS: 5 });
+  await phone.pressButton('Back');
+  await phone.openTab('Settings');
+  await signOut(phone);
+  await phone.controls.updateSettings({ connectionType: 'wifi' });
+  const pull = page.waitForResponse(/\/sync\/changes/);
+
+  await submitForm(phone, { Email: email, Password: password }, 'Sign in');
+  await phone.pressButton('Continue');
+
+  await expect(page.getByText('Add a vehicle to start')).toBeVisible();
+  await pull;
+  expect((await http.get('/trips')).data.trips).toEqual([]);
 });
 
 test('deletion warns of protected video and wipes the phone', async ({

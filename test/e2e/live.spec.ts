@@ -23,7 +23,10 @@ async function launchDriver(phone: Phone): Promise<Account> {
 
 async function launchViewer(phone: Phone): Promise<Account> {
   const account = await registerVerifiedAccount({ displayName: 'Office' });
-  await phone.launchSignedIn({ account });
+  await phone.launchSignedIn({
+    account,
+    permissions: { camera: 'blocked', location: 'blocked' },
+  });
   await phone.openTab('Live');
   return account;
 }
@@ -75,6 +78,11 @@ test('an invited viewer watches until the driver stops @acceptance-9', async ({
   ).toBeVisible();
   await expect(
     driver.page.getByText(/^Office is watching · .* MB sent$/),
+  ).toBeVisible();
+
+  await viewer.pressButton('Full screen');
+  await expect(
+    viewer.page.getByRole('button', { name: 'Exit full screen' }),
   ).toBeVisible();
 
   await driver.stopRecording();

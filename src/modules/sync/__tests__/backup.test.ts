@@ -11,7 +11,10 @@ import {
   type SyncedPhone,
   syncPhones,
 } from '../../../../test/support/synced-phone';
-import type { VideoSegment } from '../../../core/database/schema';
+import {
+  pendingChanges,
+  type VideoSegment,
+} from '../../../core/database/schema';
 import type { FileRange } from '../../../core/interfaces/file-transfer.interface';
 import { RANGE_SIZE_BYTES } from '../services/segment-upload.service';
 
@@ -308,6 +311,23 @@ describe('deleting video', () => {
       expect(await listStates(secondPhone)).toEqual([expectedState]);
     },
   );
+
+  it('deletes the cloud copy while the creation of its trip is being repeated', async () => {
+    await phone.database.insert(pendingChanges).values({
+      entity: 'trip',
+      entityId: tripId,
+      recordId: tripId,
+      operation: 'create',
+    });
+
+    await phone.storage.deleteTripVideo(tripId, {
+      keepsCloudCopy: false,
+      keepsProtected: false,
+    });
+    await phone.sync.syncNow();
+
+    expect(await listStates()).toEqual(['deleted']);
+  });
 
   it('neither deletes nor uploads again the local file of a backup that another phone deleted', async () => {
     const secondPhone = await context.addPhone(phone);

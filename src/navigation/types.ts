@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { TripFilter } from '../modules/history/interfaces/history.interface';
+
 export type AuthStackParamList = {
   Welcome: undefined;
   SignIn: { email?: string } | undefined;
@@ -10,7 +12,7 @@ export type AuthStackParamList = {
 
 export type TabParamList = {
   Home: undefined;
-  History: { vehicleId?: string; isProtected?: boolean } | undefined;
+  History: TripFilter | undefined;
   Reports: undefined;
   Live: undefined;
   Settings: undefined;

@@ -7,6 +7,7 @@ import Papa from 'papaparse';
 import { buildTrip } from '../factories/trip.factory';
 import { buildVehicle } from '../factories/vehicle.factory';
 import { expect, test } from './support/fixtures';
+import type { Phone } from './support/phone';
 
 const NOW_MS = Date.parse('2027-01-08T12:00Z');
 const HOUR_MS = 3_600_000;
@@ -99,7 +100,8 @@ test('scrolling loads trips beyond the first page', async ({ phone, page }) => {
   }).toPass({ intervals: [100] });
 });
 
-test("last month's export for five vans adds up", async ({ phone, page }) => {
+/** Each van has two trips of 12.4 km in December, and one on either side of it. */
+async function launchWithFiveVans(phone: Phone): Promise<void> {
   const vehicles = range(1, 6).map(number =>
     buildVehicle({ name: `Van ${number}` }),
   );
@@ -119,6 +121,24 @@ test("last month's export for five vans adds up", async ({ phone, page }) => {
     ),
   );
   await phone.launchSignedIn({ nowMs: NOW_MS, rows: { vehicles, trips } });
+}
+
+test("a van's mileage in a monthly report opens its trips", async ({
+  phone,
+  page,
+}) => {
+  await launchWithFiveVans(phone);
+  await phone.openTab('Reports');
+  await page.getByText('Month', { exact: true }).click();
+  await phone.pressButton(/^Previous/);
+
+  await phone.pressButton(/^Van 3 2 trips 24\.8 km/);
+
+  await expect(page.getByText('2 of 20 trips · 24.8 km')).toBeVisible();
+});
+
+test("last month's export for five vans adds up", async ({ phone, page }) => {
+  await launchWithFiveVans(phone);
   await phone.openTab('History');
   await phone.pressButton('Any date');
   await phone.pressButton('Last month');

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import type { AccountDependencies } from '../../core/account-dependencies';
 import type { UnitFormatter } from '../../shared/utils/unit-formatter.util';
 import type { TripServices } from '../trips/trips.services';
@@ -6,6 +8,7 @@ import type {
   PageCursor,
   TripFilter,
   TripPage,
+  VehicleTotals,
 } from './interfaces/history.interface';
 import { createHistoryRepository } from './repositories/history.repository';
 import { createTripSearch } from './services/trip-search.service';
@@ -25,6 +28,7 @@ export interface HistoryServices {
   ): Promise<TripPage>;
   countTrips(filter: TripFilter): Promise<number>;
   calculateTotals(filter: TripFilter): Promise<MatchTotals>;
+  listVehicleTotals(filter: TripFilter): Promise<VehicleTotals[]>;
   /** Shares the matching trips as CSV. Resolves to false when there are none. */
   exportTrips(filter: TripFilter, formatter: UnitFormatter): Promise<boolean>;
 }
@@ -49,10 +53,15 @@ export function createHistoryServices({
         tripCount: await repository.countTrips(criteria),
         distanceM:
           filter.fromDate || filter.toDate
-            ? await repository.sumDistanceM(criteria)
+            ? sumBy(
+                await repository.listVehicleTotals(criteria),
+                totals => totals.distanceM,
+              )
             : null,
       };
     },
+    listVehicleTotals: async filter =>
+      repository.listVehicleTotals(await resolveFilter(filter)),
     async exportTrips(filter, formatter) {
       const records = await repository.listMileageRecords(
         await resolveFilter(filter),

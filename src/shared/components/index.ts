@@ -47,3 +47,4 @@ export { FormSheet } from './sheets/form-sheet.component';
 export { Sheet } from './sheets/sheet.component';
 export { SheetProvider } from './sheets/sheet-provider.component';
 export { ScreenList } from './layout/screen-list.component';
+export { CardNotes } from './layout/card-notes.component';

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -7,11 +7,10 @@ import {
   Card,
   ScoreRing,
 } from '../../../shared/components';
+import { useIsNarrowWindow } from '../../../shared/hooks/use-is-narrow-window.hook';
 import { SPACING } from '../../../shared/theme';
 import { CURRENT_SCORE_DAY_COUNT } from '../constants/feedback.constant';
 import { getScoreHeadlines } from '../utils/score-headline.util';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 interface DrivingScoreCardProps extends PropsWithChildren {
   score: number | null;
@@ -24,7 +23,7 @@ export function DrivingScoreCard({
   onPress,
   children,
 }: DrivingScoreCardProps): ReactElement {
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Card
       onPress={onPress}

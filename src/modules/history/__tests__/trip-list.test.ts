@@ -111,3 +111,16 @@ it('describes a range that covers one whole month by its name', () => {
 
   expect(describeDateRange(range, '2027-01-08')).toBe('Dec 2026');
 });
+
+it('totals each vehicle, the longest distance first', async () => {
+  const { history, database, vehicle } = await createHistoryFixture([
+    { distanceM: 12_400 },
+    { distanceM: 100, score: null },
+  ]);
+  const { vehicleId } = await insertTrip(database, { distanceM: 30_000 });
+
+  expect(await history.listVehicleTotals({})).toMatchObject([
+    { vehicleId, tripCount: 1, distanceM: 30_000 },
+    { vehicleId: vehicle.id, tripCount: 2, distanceM: 12_500 },
+  ]);
+});

@@ -10,6 +10,7 @@ import {
   ListRow,
   ScoreBadge,
 } from '../../../shared/components';
+import { useIsNarrowWindow } from '../../../shared/hooks/use-is-narrow-window.hook';
 import { RouteThumbnail } from '../../../shared/map/route-thumbnail.component';
 import {
   formatClockTime,
@@ -58,6 +59,7 @@ export const TripRow = memo(function TripRowView({
 }: TripRowProps): ReactElement {
   const navigation = useNavigation();
   const formatter = useUnitFormatter();
+  const thumbnailSize = useIsNarrowWindow() ? 36 : 48;
   const details = [
     formatClockTime(trip.startedAt, trip.utcOffsetMin),
     formatter.formatDistance(trip.distanceM),
@@ -66,7 +68,9 @@ export const TripRow = memo(function TripRowView({
 
   return (
     <ListRow
-      leading={<RouteThumbnail route={trip.thumbnailRoute} size={48} />}
+      leading={
+        <RouteThumbnail route={trip.thumbnailRoute} size={thumbnailSize} />
+      }
       title={formatTripTitle(trip)}
       titleAccessory={
         trip.hasProtection && (

@@ -26,6 +26,13 @@ export interface MatchTotals {
   distanceM: number | null;
 }
 
+export interface VehicleTotals {
+  vehicleId: string;
+  vehicleName: string;
+  tripCount: number;
+  distanceM: number;
+}
+
 /** The sort key of the last trip on a page. */
 export type PageCursor = Pick<Trip, 'startDate' | 'startedAt' | 'id'>;
 

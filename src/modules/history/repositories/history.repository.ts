@@ -1,5 +1,6 @@
 import {
   and,
+  count,
   desc,
   eq,
   exists,
@@ -30,6 +31,7 @@ import type {
   PageCursor,
   TripFilter,
   TripPage,
+  VehicleTotals,
 } from '../interfaces/history.interface';
 
 const PAGE_SIZE = 30;
@@ -48,7 +50,8 @@ export interface HistoryRepository {
     cursor: PageCursor | null,
   ): Promise<TripPage>;
   countTrips(criteria: TripCriteria): Promise<number>;
-  sumDistanceM(criteria: TripCriteria): Promise<number>;
+  /** The longest distance first. Vehicles without a matching trip are absent. */
+  listVehicleTotals(criteria: TripCriteria): Promise<VehicleTotals[]>;
   /** Oldest first. */
   listMileageRecords(criteria: TripCriteria): Promise<MileageRecord[]>;
 }
@@ -132,13 +135,20 @@ export function createHistoryRepository(database: Database): HistoryRepository {
       return tripCount - unfinishedCount;
     },
 
-    async sumDistanceM(criteria) {
-      const [{ distanceM }] = await database
-        .select({ distanceM: sql<number>`total(${trips.distanceM})` })
+    listVehicleTotals: criteria =>
+      database
+        .select({
+          vehicleId: trips.vehicleId,
+          vehicleName: vehicles.name,
+          tripCount: count(),
+          distanceM: sql<number>`total(${trips.distanceM})`,
+        })
         .from(trips)
-        .where(and(not(IS_UNFINISHED_TRIP), buildCondition(criteria)));
-      return distanceM;
-    },
+        .innerJoin(vehicles, eq(vehicles.id, trips.vehicleId))
+        .where(and(not(IS_UNFINISHED_TRIP), buildCondition(criteria)))
+        // Without the unary plus, SQLite scans all of trips_vehicle_start when `toDate` is absent.
+        .groupBy(sql`+${trips.vehicleId}`)
+        .orderBy(({ distanceM }) => desc(distanceM)),
 
     listMileageRecords: criteria =>
       database

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Badge, ListCard, ListRow } from '../../../shared/components';
+import {
+  Badge,
+  CardNotes,
+  ListCard,
+  ListRow,
+} from '../../../shared/components';
 import { formatCount } from '../../../shared/utils/count-format.util';
 import { EVENT_PRESENTATION } from '../../feedback/constants/event.constant';
 import { useUnitFormatter } from '../../preferences/hooks/use-unit-formatter.hook';
@@ -10,7 +15,6 @@ import {
   MIN_RATED_DISTANCE_M,
   ratePointsLost,
 } from '../utils/event-summary.util';
-import { CardNotes } from './card-notes.component';
 
 interface EventRatingsProps {
   summaries: readonly EventTypeSummary[];

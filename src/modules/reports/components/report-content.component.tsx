@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AppText, ListCard } from '../../../shared/components';
+import { AppText, ListCard, Section } from '../../../shared/components';
 import { SPACING } from '../../../shared/theme';
 import { ScoreChangeBadge } from '../../feedback/components/score-change-badge.component';
 import { TotalsRow } from '../../feedback/components/totals-row.component';
 import { calculateScoreChange } from '../../feedback/utils/totals.util';
+import { VehicleMileage } from '../../history/components/vehicle-mileage.component';
 import { useUnitFormatter } from '../../preferences/hooks/use-unit-formatter.hook';
 import type { Report } from '../interfaces/report.interface';
 import { describePreviousTotals } from '../utils/period-comparison.util';
@@ -52,7 +53,13 @@ export function ReportContent({
         <ScoreTrendChart range={report.range} days={report.days} />
       </TitledCard>
       <EventBreakdown summaries={report.eventSummaries} />
-      <ReportTips insights={report.insights} baseline={baseline} />
+      <VehicleMileage
+        fromDate={report.range.fromDate}
+        toDate={report.range.toDate}
+      />
+      <Section title="Tips">
+        <ReportTips insights={report.insights} baseline={baseline} />
+      </Section>
     </>
   );
 }

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { AppText, ListCard, ListRow } from '../../../shared/components';
+import {
+  AppText,
+  CardNotes,
+  ListCard,
+  ListRow,
+} from '../../../shared/components';
 import { EVENT_PRESENTATION } from '../../feedback/constants/event.constant';
 import { usePreferences } from '../../preferences/hooks/use-preferences.hook';
 import { useUnitFormatter } from '../../preferences/hooks/use-unit-formatter.hook';
@@ -9,7 +14,6 @@ import {
   describeEventRules,
   listScoringNotes,
 } from '../utils/scoring-rules.util';
-import { CardNotes } from './card-notes.component';
 
 export function ScoringRules(): ReactElement {
   const formatter = useUnitFormatter();

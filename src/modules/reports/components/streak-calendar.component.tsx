@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import {
   AppText,
+  CardNotes,
   ListCard,
   type Stat,
   StatRow,
@@ -22,7 +23,6 @@ import {
   type CalendarDay,
   type DayStatus,
 } from '../utils/streak-calendar.util';
-import { CardNotes } from './card-notes.component';
 import { PeriodStepper } from './period-stepper.component';
 import { StreakDayMarker } from './streak-day-marker.component';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../shared/components';
-import { SPACING } from '../../../shared/theme';
+import { SPACING } from '../../theme';
+import { AppText } from '../base/app-text.component';
 
 /** Explanatory paragraphs, as one row of a `ListCard`. */
 export function CardNotes({

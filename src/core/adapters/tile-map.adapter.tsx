@@ -25,11 +25,7 @@ function VehicleMarker({
   const currentPosition = useObservable(position);
   return (
     currentPosition && (
-      <Marker
-        coordinate={toCoordinate(currentPosition)}
-        anchor={CENTRE_ANCHOR}
-        zIndex={1}
-      >
+      <Marker coordinate={toCoordinate(currentPosition)} anchor={CENTRE_ANCHOR}>
         <View collapsable={false}>{view}</View>
       </Marker>
     )
@@ -117,11 +113,13 @@ export function TileMap({
           strokeWidth={5}
         />
       )}
-      {markers.map(marker => (
+      {vehicle && <VehicleMarker {...vehicle} />}
+      {markers.map((marker, index) => (
         <Marker
           key={marker.id}
           coordinate={toCoordinate(marker.position)}
           anchor={CENTRE_ANCHOR}
+          zIndex={index + 1}
           accessibilityLabel={marker.accessibilityLabel}
           onPress={marker.onPress}
         >
@@ -129,7 +127,6 @@ export function TileMap({
           <View collapsable={false}>{marker.view}</View>
         </Marker>
       ))}
-      {vehicle && <VehicleMarker {...vehicle} />}
     </MapView>
   );
 }

@@ -23,7 +23,7 @@ import {
 } from './viewport.util';
 
 /** Keeps a fitted route clear of the buttons and the scale bar. */
-const FIT_PADDING = { top: 22, right: 64, bottom: 34, left: 32 };
+const FIT_PADDING = { top: 22, right: 64, bottom: 34, left: 40 };
 const FOLLOW_METRES_PER_PIXEL = 3;
 const GRID_CELLS_PER_SCALE_BAR = 2;
 const WORLD_CENTER = { x: 0, y: 0 };

@@ -13,7 +13,7 @@ import { projectPosition } from './projection.util';
 import { findVisiblePoint, type Viewport } from './viewport.util';
 
 /** Large enough for any marker view, which is centred in it. */
-const ANCHOR_SIZE = 64;
+const ANCHOR_SIZE = 80;
 
 interface AnchorProps extends PropsWithChildren {
   position: LatLng | null;
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
   target: {
     alignItems: 'center',
     justifyContent: 'center',
-    width: SIZE.touchTarget,
+    minWidth: SIZE.touchTarget,
     height: SIZE.touchTarget,
   },
   inert: { pointerEvents: 'none' },

@@ -86,7 +86,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     backgroundColor: colors.surface,
-    borderColor: colors.border,
+    borderColor: colors.toggleTrack,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
     boxShadow: `0 1px 2px ${colors.shadow}`,

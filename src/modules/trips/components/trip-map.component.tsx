@@ -8,6 +8,7 @@ import {
   StartPin,
   VehicleMarker,
 } from '../../../shared/map/map-markers.component';
+import { mergeCoincidentMarkers } from '../../../shared/map/marker-row.component';
 import { RouteMap } from '../../../shared/map/route-map.component';
 import { formatClockTime } from '../../../shared/utils/time-format.util';
 import { useUnitFormatter } from '../../preferences/hooks/use-unit-formatter.hook';
@@ -69,7 +70,7 @@ export function TripMap({
   return (
     <RouteMap
       route={route}
-      markers={markers}
+      markers={mergeCoincidentMarkers(markers)}
       vehicle={{
         position: sampler.position,
         view: <VehicleMarker />,

@@ -1,10 +1,12 @@
-import { minBy } from 'es-toolkit/array';
+import { minBy, uniqBy } from 'es-toolkit/array';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { AppText } from '../../../../shared/components';
 import { IconMarker } from '../../../../shared/map/map-markers.component';
+import { groupOverlappingMarkers } from '../../../../shared/map/marker-group.util';
+import { MarkerRow } from '../../../../shared/map/marker-row.component';
 import type { Point } from '../../../../shared/map/projection.util';
 import { SPACING } from '../../../../shared/theme';
 import { useUnitFormatter } from '../../../preferences/hooks/use-unit-formatter.hook';
@@ -49,6 +51,11 @@ export function Scrubber({ review, chartHeight }: ScrubberProps): ReactElement {
     x: timeScale(moment.timestampMs),
     y: chart.getLineY(moment.timestampMs),
   }));
+  const markerGroups = groupOverlappingMarkers(
+    markers,
+    (first, second) =>
+      Math.hypot(first.x - second.x, first.y - second.y) < MARKER_SIZE / 2,
+  );
 
   function handleTap(touch: Point): void {
     const x = touch.x - PLOT_INSET.x;
@@ -107,9 +114,21 @@ export function Scrubber({ review, chartHeight }: ScrubberProps): ReactElement {
               getX={timeScale}
             />
           </Playhead>
-          {markers.map(({ id, icon, tone, x, y }) => (
-            <View key={id} style={[styles.marker, { left: x, top: y }]}>
-              <IconMarker icon={icon} tone={tone} size={MARKER_SIZE} />
+          {markerGroups.map(group => (
+            <View
+              key={group[0].id}
+              style={[styles.marker, { left: group[0].x, top: group[0].y }]}
+            >
+              <MarkerRow>
+                {uniqBy(group, marker => marker.icon).map(({ icon, tone }) => (
+                  <IconMarker
+                    key={icon}
+                    icon={icon}
+                    tone={tone}
+                    size={MARKER_SIZE}
+                  />
+                ))}
+              </MarkerRow>
             </View>
           ))}
         </View>
@@ -134,7 +153,7 @@ const styles = StyleSheet.create({
   plot: { gap: SPACING.small },
   marker: {
     position: 'absolute',
-    margin: -MARKER_SIZE / 2,
+    transform: [{ translateX: '-50%' }, { translateY: '-50%' }],
     pointerEvents: 'none',
   },
 });

@@ -24,6 +24,9 @@ import type { MainStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<MainStackParamList>();
 
+/** From iOS 26 a horizontal drag anywhere pops the screen, which conflicts with the map and the scrubber. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 export function MainNavigator(): ReactElement {
   const { hasSeenPermissions } = usePreferences();
   return (
@@ -42,8 +45,16 @@ export function MainNavigator(): ReactElement {
               orientation: 'all',
             }}
           />
-          <Stack.Screen name="TripDetail" component={TripDetailScreen} />
-          <Stack.Screen name="Score" component={ScoreScreen} />
+          <Stack.Screen
+            name="TripDetail"
+            component={TripDetailScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
+          <Stack.Screen
+            name="Score"
+            component={ScoreScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="Vehicles" component={VehiclesScreen} />
           <Stack.Screen name="VehicleDetail" component={VehicleDetailScreen} />
           <Stack.Screen name="VehicleEdit" component={VehicleEditScreen} />
@@ -53,7 +64,11 @@ export function MainNavigator(): ReactElement {
           />
           <Stack.Screen name="Storage" component={StorageScreen} />
           <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
-          <Stack.Screen name="LiveWatch" component={LiveWatchScreen} />
+          <Stack.Screen
+            name="LiveWatch"
+            component={LiveWatchScreen}
+            options={EDGE_SWIPE_OPTIONS}
+          />
           <Stack.Screen name="Permissions" component={PermissionsScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />

@@ -138,6 +138,8 @@ test('Live and Live watch are accessible', async ({
   await auditScreen(viewer, 'live-invitation', 'Decline');
 
   await viewer.pressButton('Accept');
+  await viewer.openTab('Home');
+  await auditScreen(viewer, 'home-viewer', 'Your own trips');
   await driver.openTab('Home');
   await driver.startRecording();
   await driver.pressButton('Go Live');

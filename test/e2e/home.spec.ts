@@ -1,3 +1,4 @@
+import { registerAccount, registerVerifiedAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { buildScoredTripRows } from './support/trip-rows';
 
@@ -37,4 +38,22 @@ test('Home moves to the new day and week while it stays open', async ({
   await expect(page.getByText('Monday, 4 January')).toBeVisible();
   await expect(page.getByText('No streak')).toBeVisible();
   await expect(page.getByRole('group', { name: 'Trips: 0' })).toBeVisible();
+});
+
+test('someone without a vehicle finds an invitation and then its driver on Home', async ({
+  phone,
+  page,
+}) => {
+  const driver = await registerAccount({ displayName: 'Van 2' });
+  const account = await registerVerifiedAccount();
+  await driver.http.post('/viewer-links', { email: account.email });
+  await phone.launchSignedIn({ account });
+
+  await phone.pressButton(/^Van 2 Answer their invitation/);
+  await phone.pressButton('Accept');
+  await phone.openTab('Home');
+
+  await expect(
+    page.getByRole('button', { name: 'Watch Van 2' }),
+  ).toBeDisabled();
 });

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ListCard, ListRow, Section } from '../../../shared/components';
 import { DriverRow } from '../../live/components/driver-row.component';
+import { WatchNote } from '../../live/components/watch-note.component';
 import type { SharedLink } from '../../live/repositories/viewer-link.repository';
 
 interface SharedDriversProps {
@@ -43,6 +44,7 @@ export function SharedDrivers({
             />
           ),
         )}
+        <WatchNote />
       </ListCard>
     </Section>
   );

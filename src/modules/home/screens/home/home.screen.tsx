@@ -7,6 +7,7 @@ import {
   ListRow,
   QueryContent,
   Screen,
+  Section,
 } from '../../../../shared/components';
 import { RecordButton } from '../../../recording/components/record-button.component';
 import { RecoveryNotice } from '../../../recording/components/recovery-notice.component';
@@ -19,6 +20,7 @@ import { useHomeViewModel } from './home.view-model';
 
 export function HomeScreen(): ReactElement {
   const viewModel = useHomeViewModel();
+  const isOnlyViewer = viewModel.sharedLinks.length > 0;
 
   return (
     <Screen
@@ -36,16 +38,32 @@ export function HomeScreen(): ReactElement {
         <AppText variant="caption">{viewModel.dateLabel}</AppText>
       </View>
       <RecoveryNotice />
-      {viewModel.sharedLinks.length > 0 && (
-        <SharedDrivers
-          links={viewModel.sharedLinks}
-          isStatusKnown={viewModel.isLinkStatusKnown}
-          onOpenLive={viewModel.openLive}
-        />
+      {isOnlyViewer ? (
+        <>
+          <SharedDrivers
+            links={viewModel.sharedLinks}
+            isStatusKnown={viewModel.isLinkStatusKnown}
+            onOpenLive={viewModel.openLive}
+          />
+          <Section title="Your own trips">
+            <ListCard>
+              <ListRow
+                icon="car-outline"
+                title="Add a vehicle to start"
+                subtitle="Only needed if you record your own drives"
+                hasChevron
+                onPress={viewModel.openVehicleForm}
+              />
+            </ListCard>
+          </Section>
+        </>
+      ) : (
+        <>
+          <VehicleSelector />
+          <RecordButton />
+        </>
       )}
-      <VehicleSelector />
-      <RecordButton />
-      {viewModel.isNewAccount && viewModel.sharedLinks.length === 0 && (
+      {viewModel.isNewAccount && !isOnlyViewer && (
         <ListCard>
           <ListRow
             icon="radio-outline"

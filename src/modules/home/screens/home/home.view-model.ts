@@ -26,6 +26,7 @@ interface HomeViewModel {
   isLinkStatusKnown: boolean;
   summaryQuery: UseQueryResult<HomeSummary>;
   openVehicles(): void;
+  openVehicleForm(): void;
   openScore(): void;
   openLive(): void;
 }
@@ -52,6 +53,7 @@ export function useHomeViewModel(): HomeViewModel {
     isLinkStatusKnown: !linksQuery.isError,
     summaryQuery,
     openVehicles: () => navigation.navigate('Vehicles'),
+    openVehicleForm: () => navigation.navigate('VehicleEdit'),
     openScore: () => navigation.navigate('Score'),
     openLive: () => navigation.navigate('Tabs', { screen: 'Live' }),
   };

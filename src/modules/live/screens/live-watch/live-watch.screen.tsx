@@ -52,7 +52,10 @@ function LiveWatchContent(props: ScreenProps<'LiveWatch'>): ReactElement {
       <Screen {...headerProps} contentStyle={styles.centeredContent}>
         <EmptyState
           {...FINAL_STATES[finalStatus]}
-          action={{ label: 'Back to Live', onPress: props.navigation.goBack }}
+          action={{
+            label: 'Back to Live',
+            onPress: () => props.navigation.popTo('Tabs', { screen: 'Live' }),
+          }}
         />
       </Screen>
     );

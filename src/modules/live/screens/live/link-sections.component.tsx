@@ -10,6 +10,7 @@ import {
 import { DriverRow } from '../../components/driver-row.component';
 import { InvitationCard } from '../../components/invitation-card.component';
 import { ViewerRow } from '../../components/viewer-row.component';
+import { WatchNote } from '../../components/watch-note.component';
 import type { ViewerLinkList } from '../../repositories/viewer-link.repository';
 import type { LiveViewModel } from './live.view-model';
 
@@ -59,6 +60,7 @@ export function LinkSections({
                 onPress={viewModel.openDriverSheet}
               />
             ))}
+            <WatchNote />
           </ListCard>
         </Section>
       )}

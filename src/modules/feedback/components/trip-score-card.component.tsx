@@ -13,7 +13,7 @@ import { StreakEffectBadge } from './streak-badge.component';
 
 interface TripScoreCardProps {
   trip: Trip;
-  /** A trip with a collision gets a neutral headline, whatever its score. */
+  /** A trip with a collision gets a neutral headline and no streak badge, whatever its score. */
   hasImpact?: boolean;
 }
 
@@ -45,7 +45,9 @@ export function TripScoreCard({
               {formatDuration(trip.durationS)}
             </AppText>
           </View>
-          {streakEffect && <StreakEffectBadge effect={streakEffect} />}
+          {streakEffect && !hasImpact && (
+            <StreakEffectBadge effect={streakEffect} />
+          )}
         </View>
       </View>
       {trip.score === null && (

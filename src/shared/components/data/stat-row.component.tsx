@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { createThemedStyles, SPACING } from '../../theme';
 import { AppText } from '../base/app-text.component';
@@ -18,8 +18,13 @@ const MAX_FULL_SIZE_LENGTH = 7;
 /** Figures side by side. It brings its own padding, so its card is a `ListCard`. */
 export function StatRow({ stats }: { stats: readonly Stat[] }): ReactElement {
   const styles = useStyles();
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_FIGURE_FONT_SCALE,
+  );
   const isCompact = stats.some(
-    ({ value, unit = '' }) => value.length + unit.length > MAX_FULL_SIZE_LENGTH,
+    ({ value, unit = '' }) =>
+      (value.length + unit.length) * fontScale > MAX_FULL_SIZE_LENGTH,
   );
   return (
     <View style={styles.row}>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -22,6 +23,9 @@ const TOAST_KINDS = {
   info: { icon: 'information-circle', color: 'primary', durationMs: 4_000 },
   error: { icon: 'alert-circle', color: 'danger', durationMs: 6_000 },
 } as const;
+
+/** Clears the tab bar and a screen's footer button. */
+const BOTTOM_OFFSET = 84;
 
 type ToastKind = keyof typeof TOAST_KINDS;
 
@@ -57,20 +61,22 @@ const TOAST_CONFIG: ToastConfig = {
   error: params => <ToastCard {...params} kind="error" />,
 };
 
-/** Shows toasts under the header, dark in both themes. Touches pass through them to the screen. */
+/** Shows toasts above the tab bar or the keyboard, dark in both themes. Touches pass through them. */
 export function ToastHost(): ReactElement {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   return (
-    <View style={styles.host}>
+    <KeyboardStickyView offset={{ opened: bottom }} style={styles.host}>
       <ThemeOverrideContext value={DARK_THEME}>
         <Toast
           config={TOAST_CONFIG}
           swipeable={false}
-          topOffset={top + SIZE.header + SPACING.small}
+          position="bottom"
+          avoidKeyboard={false}
+          bottomOffset={bottom + BOTTOM_OFFSET}
         />
       </ThemeOverrideContext>
-    </View>
+    </KeyboardStickyView>
   );
 }
 
@@ -81,6 +87,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: 0,
     bottom: 0,
     left: 0,
+    overflow: 'hidden',
     pointerEvents: 'none',
   },
   card: {

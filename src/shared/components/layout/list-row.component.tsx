@@ -33,6 +33,9 @@ interface ListRowProps extends Pick<
   onPress?: () => void;
 }
 
+/** A 40-character name fits at 320 pt with 1.3× text. */
+const MAX_TITLE_LINE_COUNT = 4;
+
 export function ListRow({
   title,
   subtitle,
@@ -59,8 +62,9 @@ export function ListRow({
         <View style={styles.titleLine}>
           <AppText
             variant="title"
+            numberOfLines={MAX_TITLE_LINE_COUNT}
             color={isDisabled ? 'textMuted' : 'text'}
-            numberOfLines={2}
+
             style={styles.title}
           >
             {title}

@@ -43,7 +43,7 @@ test('Recording, Trip detail and Storage are accessible', async ({ phone }) => {
   await auditScreen(phone, 'trip-detail', 'Why 95');
   await auditSheet(phone, 'Export', 'Export');
   await auditSheet(phone, /^Hard braking \d/, 'Hard braking');
-  await auditSheet(phone, /^Start/, 'Name this place');
+  await auditSheet(phone, /^Start .* Add a name/, 'Name this place');
   await phone.pressButton('Full screen');
   await auditScreen(phone, 'trip-full-screen', '+10 s');
   await phone.pressButton('Exit full screen');

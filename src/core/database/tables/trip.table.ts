@@ -67,6 +67,7 @@ export const trips = sqliteTable(
       table.startDate,
       table.startedAt,
     ),
+    index('trips_day_score').on(table.startDate, table.score),
     index('trips_state').on(table.state),
   ],
 );

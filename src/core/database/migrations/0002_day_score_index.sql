@@ -1,0 +1,1 @@
+CREATE INDEX `trips_day_score` ON `trips` (`start_date`,`score`);

@@ -24,7 +24,7 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactElement {
         showToast('Invitation sent', 'success');
       } else {
         showToast(
-          "Invited, but the email wasn't sent. Ask them to open the Live tab.",
+          'Invited. The email is delayed, so ask them to open the Live tab.',
           'info',
         );
       }

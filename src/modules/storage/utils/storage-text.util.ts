@@ -36,6 +36,9 @@ export function describeRemainingTime(state: StorageState): string {
     return `${formatDuration(remainingMinutes * 60)} left`;
   }
   const warning = selectStorageWarning(state);
+  if (warning === 'disk_full') {
+    return 'phone full';
+  }
   const canReplace = warning === null || warning === 'protected_near_limit';
   return state.autoDelete && canReplace ? 'replacing oldest' : 'full';
 }

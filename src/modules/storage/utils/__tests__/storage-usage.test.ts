@@ -52,7 +52,7 @@ describe('describeRemainingTime', () => {
     [{ diskSpace: null }, '2 h 13 min left'],
     [{ usedBytes: 3_990e6 }, 'replacing oldest'],
     [{ usedBytes: 4_200e6, autoDelete: false }, 'full'],
-    [{ freeBytes: 200e6 }, 'full'],
+    [{ freeBytes: 200e6 }, 'phone full'],
   ])('for %j is "%s"', (values, expectedText) => {
     expect(describeRemainingTime(buildState(values))).toBe(expectedText);
   });

@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { round } from 'es-toolkit/math';
 
 import type { Trip, VideoSegment } from '../../../../core/database/schema';
 import { formatDate } from '../../../../shared/utils/date-format.util';
@@ -35,8 +36,9 @@ export function formatOffsetS(
   formatter: UnitFormatter,
   fractionDigits = 0,
 ): string {
+  const magnitudeS = round(Math.abs(offsetS), fractionDigits);
   const sign = offsetS < 0 ? '−' : '+';
-  return `${offsetS === 0 ? '' : sign}${formatter.formatNumber(Math.abs(offsetS), fractionDigits)} s`;
+  return `${magnitudeS === 0 ? '' : sign}${formatter.formatNumber(magnitudeS, fractionDigits)} s`;
 }
 
 /** "2027-01-08 08:11:24 UTC" */

@@ -14,7 +14,7 @@ interface Mail {
 }
 
 /** Returns the mails that the SMTP sink has received for `email`, oldest first. */
-export function listMails(email: string): Mail[] {
+function listMails(email: string): Mail[] {
   const log = existsSync(MAIL_LOG_PATH)
     ? readFileSync(MAIL_LOG_PATH, 'utf8')
     : '';

@@ -7,7 +7,7 @@ import {
   METRES_PER_LATITUDE_DEGREE,
 } from '../../../shared/utils/geo.util';
 
-export const LABEL_RADIUS_M = 150;
+const LABEL_RADIUS_M = 150;
 export const LABEL_RADIUS_LATITUDE_DEGREES =
   LABEL_RADIUS_M / METRES_PER_LATITUDE_DEGREE;
 
